@@ -1,5 +1,4 @@
 const expoConfig = require('eslint-config-expo/flat');
-const prettierConfig = require('eslint-config-prettier/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
@@ -28,7 +27,6 @@ module.exports = defineConfig([
   globalIgnores(['dist', '**/.expo', 'test-results', 'screenshots']),
   expoConfig,
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.strict] },
-  prettierConfig,
   {
     files: ['**/*.{ts,tsx}'],
     // tsc checks these faster and understands package exports.
