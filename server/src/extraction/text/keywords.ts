@@ -1,0 +1,121 @@
+import { foldCharacter } from './foldCharacter';
+
+export interface KeywordMatch {
+  /** The entry of the keyword list that matched. */
+  keyword: string;
+  start: number;
+  end: number;
+}
+
+interface FoldedText {
+  text: string;
+  /** For each character of `text`, its index in the source string. */
+  sourceIndices: number[];
+}
+
+interface CompiledKeyword {
+  keyword: string;
+  foldedLength: number;
+  pattern: RegExp;
+}
+
+// The longer a keyword is, the less likely it occurs by chance, so the more OCR damage it tolerates.
+const MIN_LENGTH_WITHOUT_END_BOUNDARY = 6;
+const MIN_LENGTH_WITHOUT_START_BOUNDARY = 8;
+const MIN_LENGTH_WITH_ONE_EDIT = 9;
+
+const compiledLists = new WeakMap<readonly string[], CompiledKeyword[]>();
+
+function foldText(source: string): FoldedText {
+  const folded: FoldedText = { text: '', sourceIndices: [] };
+  for (let index = 0; index < source.length; index += 1) {
+    const character = foldCharacter(source.charAt(index));
+    if (character === undefined) continue;
+    folded.text += character;
+    folded.sourceIndices.push(index);
+  }
+  return folded;
+}
+
+function compileKeyword(keyword: string): CompiledKeyword {
+  const { text } = foldText(keyword);
+  const variants = [text];
+  if (text.length >= MIN_LENGTH_WITH_ONE_EDIT) {
+    variants.push(...[...text].map((_, index) => `${text.slice(0, index)}[^\\n]?${text.slice(index + 1)}`));
+  }
+  return { keyword, foldedLength: text.length, pattern: new RegExp(variants.join('|'), 'g') };
+}
+
+function compileKeywords(keywords: readonly string[]): CompiledKeyword[] {
+  const compiled = compiledLists.get(keywords) ?? keywords.map(compileKeyword);
+  compiledLists.set(keywords, compiled);
+  return compiled;
+}
+
+function isWordBoundary(text: string, index: number): boolean {
+  const pair = text.slice(Math.max(0, index - 1), index + 1);
+  return !/^[a-z]{2}$/i.test(pair) || /^[a-z][A-Z]$/.test(pair);
+}
+
+function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+function isPlausibleMatch(
+  text: string,
+  { keyword, start, end }: KeywordMatch,
+  foldedLength: number,
+): boolean {
+  if (!/[a-z]/i.test(keyword)) return true;
+  const matchedText = text.slice(start, end);
+  if ((countMatches(matchedText, /\d/g) - countMatches(keyword, /\d/g)) * 2 >= foldedLength) return false;
+  if (foldedLength >= MIN_LENGTH_WITHOUT_START_BOUNDARY) return true;
+  if (!isWordBoundary(text, start)) return false;
+  if (countMatches(matchedText, /\s+/g) > countMatches(keyword, /[\s.]/g)) return false;
+  return foldedLength >= MIN_LENGTH_WITHOUT_END_BOUNDARY || isWordBoundary(text, end);
+}
+
+/**
+ * Finds every keyword in `text`, in order and without overlap; the longer of two overlapping matches is
+ * kept when both start at one index. Matching ignores case, spaces, punctuation, letter and digit
+ * confusions (`c0de`) and traditional Chinese forms. `keywords` must be a constant: it is compiled once.
+ */
+export function findKeywords(text: string, keywords: readonly string[]): KeywordMatch[] {
+  const folded = foldText(text);
+  const matches: KeywordMatch[] = [];
+  for (const { keyword, foldedLength, pattern } of compileKeywords(keywords)) {
+    for (let found = pattern.exec(folded.text); found; found = pattern.exec(folded.text)) {
+      const start = folded.sourceIndices[found.index] ?? 0;
+      const end = (folded.sourceIndices[pattern.lastIndex - 1] ?? 0) + 1;
+      if (isPlausibleMatch(text, { keyword, start, end }, foldedLength))
+        matches.push({ keyword, start, end });
+      pattern.lastIndex = found.index + 1;
+    }
+  }
+  const measureLengthError = ({ keyword, start, end }: KeywordMatch): number =>
+    Math.abs(foldText(text.slice(start, end)).text.length - foldText(keyword).text.length);
+  matches.sort(
+    (first, second) =>
+      first.start - second.start ||
+      second.keyword.length - first.keyword.length ||
+      measureLengthError(first) - measureLengthError(second),
+  );
+  const disjointMatches: KeywordMatch[] = [];
+  for (const match of matches) {
+    if (match.start >= (disjointMatches.at(-1)?.end ?? 0)) disjointMatches.push(match);
+  }
+  return disjointMatches;
+}
+
+export function findKeyword(text: string, keywords: readonly string[]): KeywordMatch | undefined {
+  return findKeywords(text, keywords)[0];
+}
+
+export function hasKeyword(text: string, keywords: readonly string[]): boolean {
+  return findKeywords(text, keywords).length > 0;
+}
+
+/** Counts the distinct entries of `keywords` that occur in `text`. */
+export function countKeywords(text: string, keywords: readonly string[]): number {
+  return new Set(findKeywords(text, keywords).map(({ keyword }) => keyword)).size;
+}

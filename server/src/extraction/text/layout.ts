@@ -1,0 +1,113 @@
+import type { Box, TextLine, TextPage } from '../../ocr/TextLine';
+import { joinTexts } from './formatText';
+
+/** Several lines merged into one: `text` is their joined text and `box` encloses them. */
+export interface TextGroup extends TextLine {
+  lines: TextLine[];
+}
+
+/** In line heights. */
+const MAX_WRAP_GAP = 0.9;
+const MAX_GAP_BELOW = 2.5;
+
+export function getRight(box: Box): number {
+  return box.left + box.width;
+}
+
+export function getBottom(box: Box): number {
+  return box.top + box.height;
+}
+
+/** Positive when the boxes share columns; otherwise the negated gap between them. */
+export function getHorizontalOverlap(first: Box, second: Box): number {
+  return Math.min(getRight(first), getRight(second)) - Math.max(first.left, second.left);
+}
+
+/** Positive when the boxes share rows; otherwise the negated gap between them. */
+export function getVerticalOverlap(first: Box, second: Box): number {
+  return Math.min(getBottom(first), getBottom(second)) - Math.max(first.top, second.top);
+}
+
+export function isSameRow(first: Box, second: Box): boolean {
+  const height = Math.min(first.height, second.height);
+  const isStacked = getHorizontalOverlap(first, second) > Math.min(first.width, second.width) / 2;
+  return !isStacked && getVerticalOverlap(first, second) > height / 2;
+}
+
+/** Estimates the box of `line.text.slice(start, end)`, assuming characters of equal width. */
+export function getSpanBox({ text, box }: TextLine, start: number, end: number): Box {
+  const characterWidth = box.width / Math.max(1, text.length);
+  return { ...box, left: box.left + start * characterWidth, width: (end - start) * characterWidth };
+}
+
+function mergeLines(lines: TextLine[], text: string): TextGroup {
+  const boxes = lines.map(({ box }) => box);
+  const left = Math.min(...boxes.map((box) => box.left));
+  const top = Math.min(...boxes.map((box) => box.top));
+  const width = Math.max(...boxes.map(getRight)) - left;
+  const height = Math.max(...boxes.map(getBottom)) - top;
+  const confidence = Math.min(...lines.map((line) => line.confidence));
+  return { text, confidence, box: { left, top, width, height }, lines };
+}
+
+/** Appends each line to the latest group whose last line it continues, or starts a group with it. */
+function chainLines(lines: TextLine[], isContinuation: (previous: Box, next: Box) => boolean): TextLine[][] {
+  const groups: TextLine[][] = [];
+  for (const line of lines) {
+    const group = groups.findLast((members) =>
+      members.slice(-1).some((previous) => isContinuation(previous.box, line.box)),
+    );
+    if (group) group.push(line);
+    else groups.push([line]);
+  }
+  return groups;
+}
+
+/** Merges the lines that sit side by side into rows, top to bottom, with a space between cells. */
+export function groupRows(lines: TextLine[]): TextGroup[] {
+  const leftToRight = lines.toSorted((first, second) => first.box.left - second.box.left);
+  return chainLines(leftToRight, isSameRow)
+    .map((cells) => mergeLines(cells, cells.map(({ text }) => text).join(' ')))
+    .sort((first, second) => first.box.top - second.box.top);
+}
+
+function isWrappedContinuation(previous: Box, next: Box): boolean {
+  const height = Math.min(previous.height, next.height);
+  return (
+    next.top > previous.top + height / 2 &&
+    -getVerticalOverlap(previous, next) < height * MAX_WRAP_GAP &&
+    Math.max(previous.height, next.height) < height * 1.6 &&
+    getHorizontalOverlap(previous, next) > 0
+  );
+}
+
+/** Joins closely stacked lines of similar height into paragraphs. Accepts lines or the rows of `groupRows`. */
+export function joinWrappedLines(lines: TextLine[]): TextGroup[] {
+  return chainLines(lines, isWrappedContinuation).map((members) =>
+    mergeLines(members, joinTexts(members.map(({ text }) => text))),
+  );
+}
+
+/** Lists the lines to the right of `box` on its row, nearest first. */
+export function listLinesBeside(page: TextPage, box: Box): TextLine[] {
+  return page.lines
+    .filter((line) => line.box.left > box.left && isSameRow(box, line.box))
+    .sort((first, second) => first.box.left - second.box.left);
+}
+
+/** Lists the lines that start shortly below `box` and share columns with it, nearest first. */
+export function listLinesBelow(page: TextPage, box: Box): TextLine[] {
+  return page.lines
+    .filter(
+      (line) =>
+        line.box.top > box.top + box.height / 2 &&
+        line.box.top - getBottom(box) < Math.max(box.height, line.box.height) * MAX_GAP_BELOW &&
+        getHorizontalOverlap(box, line.box) > 0,
+    )
+    .sort((first, second) => first.box.top - second.box.top);
+}
+
+/** The text of the page, one line of text per OCR line. Keywords never match across a line break. */
+export function getPageText(page: TextPage): string {
+  return page.lines.map(({ text }) => text).join('\n');
+}
