@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { hasNewerVersion, parseJson } from '../../domain/storedFormat';
 import type { KeyValueStorage } from './KeyValueStorage';
 import {
@@ -32,6 +34,9 @@ export interface Snapshot {
   isFirstLaunch: boolean;
 }
 
+// Validation is most of the load time, and a compiled schema is several times faster.
+const COMPILED_SCHEMAS = mapCollections((name) => z.compile<z.ZodType<StoredRecord>>(STORED_SCHEMAS[name]));
+
 interface ParsedRow extends Row {
   setAsideEntry?: SetAsideEntry;
 }
@@ -47,7 +52,7 @@ async function readRow(storage: KeyValueStorage, name: StoredName, id: number): 
 
   const invalidValues: unknown[] = [];
   for (const value of values) {
-    const result = STORED_SCHEMAS[name].safeParse(value);
+    const result = COMPILED_SCHEMAS[name].safeParse(value);
     if (result.success) records.push(result.data);
     else invalidValues.push(value);
   }
