@@ -1,30 +1,67 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 // Dates are `YYYY-MM-DD` and times are `HH:mm`, both wall-clock values. Arithmetic runs in UTC, where
 // every day has 24 hours, so that the device's time zone cannot shift a date.
 
+const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
 
+/** Caches every result. The keys are calendar days, of which years of records have a few thousand. */
+function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = compute(key);
+    cache.set(key, value);
+    return value;
+  };
+}
+
+// Listing thousands of reminders converts the same few dates repeatedly, which would dominate its cost.
+const toEpochDay = memoize((date: string) => Date.parse(date) / MS_PER_DAY);
+const fromEpochDay = memoize((epochDay: number) =>
+  new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10),
+);
+
 export function toLocalDate(instant: Date): string {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  const wallClockMs = instant.getTime() - instant.getTimezoneOffset() * MS_PER_MINUTE;
+  return fromEpochDay(Math.floor(wallClockMs / MS_PER_DAY));
 }
 
 export function toLocalTime(instant: Date): string {
-  return lightFormat(instant, 'HH:mm');
+  return `${String(instant.getHours()).padStart(2, '0')}:${String(instant.getMinutes()).padStart(2, '0')}`;
 }
 
-/** Returns the instant at which the device's clock shows `date` and `time`. */
+/**
+ * Returns the instant at which the device's clock shows `date` and `time`. At a daylight-saving change,
+ * a skipped time moves forward by the gap and a repeated time resolves to the earlier instant.
+ */
 export function toInstant(date: string, time = '00:00'): Date {
   return new Date(`${date}T${time}:00`);
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Clamps the day to the last day of a shorter month. */
+export function addMonthsToDate(date: string, monthCount: number): string {
+  const result = new Date(date);
+  const dayOfMonth = result.getUTCDate();
+  // Day 0 of the following month is the last day of the target month.
+  result.setUTCMonth(result.getUTCMonth() + monthCount + 1, 0);
+  result.setUTCDate(Math.min(dayOfMonth, result.getUTCDate()));
+  return fromEpochDay(result.getTime() / MS_PER_DAY);
 }
 
 /** Returns a negative count when `toDate` is before `fromDate`. */
 export function countDaysBetween(fromDate: string, toDate: string): number {
-  return (Date.parse(toDate) - Date.parse(fromDate)) / MS_PER_DAY;
+  return toEpochDay(toDate) - toEpochDay(fromDate);
+}
+
+/** Counts month boundaries and ignores the day: 31 January to 1 February is 1. */
+export function countMonthsBetween(fromDate: string, toDate: string): number {
+  const [from, to] = [new Date(fromDate), new Date(toDate)];
+  return (to.getUTCFullYear() - from.getUTCFullYear()) * 12 + to.getUTCMonth() - from.getUTCMonth();
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
