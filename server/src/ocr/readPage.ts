@@ -1,19 +1,23 @@
-import { decodeImage } from './decodeImage';
+import { cutOutRegion } from './cutOutRegion';
+import { createCorruptImageError } from './decodeImage';
 import { detectQuarterTurns } from './detectOrientation';
-import { detectRegions } from './detectRegions';
 import { turnRegion } from './geometry';
 import { layOutPage } from './layOutPage';
-import type { OcrModels } from './models';
-import { createRegionReader } from './readRegion';
+import type { TaskRunner } from './ocrTasks';
+import type { RegionReader } from './readRegion';
 import { rereadFlippedLines, rereadNumericLines } from './rereadLines';
 import type { TextPage } from './TextLine';
 
 const DETECTION_SIZE = 960;
 
-export async function readPage(models: OcrModels, bytes: Uint8Array): Promise<TextPage> {
-  const image = await decodeImage(bytes);
-  const readRegion = createRegionReader(models, image);
-  const regions = await detectRegions(models, image, DETECTION_SIZE);
+export async function readPage(runTask: TaskRunner, bytes: Uint8Array): Promise<TextPage> {
+  const image = await runTask('decodeImage', bytes);
+  if (!image) throw createCorruptImageError();
+  const readRegion: RegionReader = async (region, options = {}) => ({
+    ...(await runTask('readRegion', ...cutOutRegion(image, region), options)),
+    region,
+  });
+  const regions = await runTask('detectRegions', image, DETECTION_SIZE);
   const quarterTurns = await detectQuarterTurns(readRegion, regions);
   const lines = await Promise.all(
     regions

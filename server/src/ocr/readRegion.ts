@@ -2,7 +2,8 @@ import { CROP_HEIGHT, cropRegion } from './cropRegion';
 import { decodeCtc, type Reading } from './decodeCtc';
 import type { RgbImage } from './decodeImage';
 import type { Region } from './geometry';
-import type { OcrModels, PlanarImage } from './models';
+import type { OcrModels } from './models';
+import { suppressUnlitSegments } from './suppressUnlitSegments';
 
 export interface RegionReading extends Reading {
   region: Region;
@@ -10,7 +11,7 @@ export interface RegionReading extends Reading {
 
 export interface ReadingOptions {
   widthScale?: number;
-  filterCrop?: (crop: PlanarImage) => PlanarImage;
+  suppressesFaintStrokes?: boolean;
 }
 
 export type RegionReader = (region: Region, options?: ReadingOptions) => Promise<RegionReading>;
@@ -19,14 +20,20 @@ const RECOGNIZER_STRIDE = 8;
 const MIN_STEP_COUNT = 2;
 const MAX_STEP_COUNT = 300;
 
-export function createRegionReader(models: OcrModels, image: RgbImage): RegionReader {
-  return async (region, { widthScale = 1, filterCrop = (crop) => crop } = {}) => {
-    const naturalWidth = (CROP_HEIGHT * widthScale * region.width) / region.height;
-    const stepCount = Math.min(
-      MAX_STEP_COUNT,
-      Math.max(MIN_STEP_COUNT, Math.round(naturalWidth / RECOGNIZER_STRIDE)),
-    );
-    const crop = filterCrop(cropRegion(image, region, stepCount * RECOGNIZER_STRIDE));
-    return { ...decodeCtc(await models.recognize(crop), models.alphabet), region };
-  };
+export async function readRegion(
+  models: OcrModels,
+  image: RgbImage,
+  region: Region,
+  { widthScale = 1, suppressesFaintStrokes }: ReadingOptions,
+): Promise<Reading> {
+  const naturalWidth = (CROP_HEIGHT * widthScale * region.width) / region.height;
+  const stepCount = Math.min(
+    MAX_STEP_COUNT,
+    Math.max(MIN_STEP_COUNT, Math.round(naturalWidth / RECOGNIZER_STRIDE)),
+  );
+  const crop = cropRegion(image, region, stepCount * RECOGNIZER_STRIDE);
+  return decodeCtc(
+    await models.recognize(suppressesFaintStrokes ? suppressUnlitSegments(crop) : crop),
+    models.alphabet,
+  );
 }

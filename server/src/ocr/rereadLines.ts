@@ -1,6 +1,5 @@
 import { turnRegion } from './geometry';
 import type { ReadingOptions, RegionReader, RegionReading } from './readRegion';
-import { suppressUnlitSegments } from './suppressUnlitSegments';
 
 const LEGIBLE_CONFIDENCE = 0.8;
 const CERTAIN_CONFIDENCE = 0.97;
@@ -9,10 +8,7 @@ const MAX_NUMERIC_LINE_COUNT = 4;
 const MAX_NUMERIC_LINE_LENGTH = 40;
 
 // Stretching separates condensed inkjet print.
-const NUMERIC_READING_OPTIONS: ReadingOptions[] = [
-  { widthScale: 1.6 },
-  { filterCrop: suppressUnlitSegments },
-];
+const NUMERIC_READING_OPTIONS: ReadingOptions[] = [{ widthScale: 1.6 }, { suppressesFaintStrokes: true }];
 
 function countCharacters({ text }: RegionReading): number {
   return text.replaceAll(' ', '').length;

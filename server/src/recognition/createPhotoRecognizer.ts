@@ -1,0 +1,49 @@
+import type { RecognitionResponse } from '@snapdue/common/recognition';
+import { ApiError } from '../ApiError';
+import type { CaptureContext } from '../extraction/Scene';
+import type { ProcessPool } from '../ocr/pool/ProcessPool';
+import { recognizePhoto } from './recognizePhoto';
+
+export interface PhotoRecognizer {
+  /** Rejects with `signal.reason`, and drops the remaining work, when `signal` aborts. */
+  recognize(image: Uint8Array, context: CaptureContext, signal: AbortSignal): Promise<RecognitionResponse>;
+  close(): Promise<void>;
+}
+
+// A full queue takes about half of TIMEOUT_MS to clear.
+const PENDING_PHOTOS_PER_PROCESS = 6;
+// The app abandons a request after 30 s, upload included.
+const TIMEOUT_MS = 25_000;
+
+/** Admits photos to `pool`, and refuses with `busy` those that could not be answered in time. */
+export function createPhotoRecognizer(
+  pool: ProcessPool,
+  { maxPendingCount = PENDING_PHOTOS_PER_PROCESS * pool.maxProcessCount, timeoutMs = TIMEOUT_MS } = {},
+): PhotoRecognizer {
+  let pendingCount = 0;
+
+  return {
+    async recognize(image, context, signal) {
+      signal.throwIfAborted();
+      if (pendingCount >= maxPendingCount)
+        throw new ApiError('busy', `The queue of ${maxPendingCount} photos is full`);
+
+      const job = new AbortController();
+      signal.addEventListener('abort', () => job.abort(signal.reason));
+      const timer = setTimeout(
+        () => job.abort(new ApiError('busy', `The photo was not read within ${timeoutMs} ms`)),
+        timeoutMs,
+      );
+      pendingCount++;
+      try {
+        return await recognizePhoto(pool.openJob(job.signal), image, context);
+      } finally {
+        pendingCount--;
+        clearTimeout(timer);
+        // After one task fails, the photo's other tasks are still queued.
+        job.abort();
+      }
+    },
+    close: () => pool.close(),
+  };
+}
