@@ -1,9 +1,10 @@
-import { FORMAT_VERSION } from '../../domain/storedFormat';
+import { FORMAT_VERSION, parseJson } from '../../domain/storedFormat';
 import type { KeyValueStorage } from './KeyValueStorage';
 import {
   getRowKey,
   type Manifest,
   MANIFEST_KEY,
+  manifestSchema,
   mapCollections,
   type PerCollection,
   type Row,
@@ -20,12 +21,6 @@ export interface RecordWriter {
   commit(records: PerCollection<readonly StoredRecord[]>): Promise<void>;
 }
 
-type RowsByCollection = PerCollection<readonly Row[]>;
-
-function listRowKeys(rows: RowsByCollection): string[] {
-  return STORED_NAMES.flatMap((name) => rows[name].map((row) => getRowKey(name, row.id)));
-}
-
 /**
  * A row is never overwritten: changed records go to new keys, and the manifest is written last. A writer
  * needs a `snapshot`, so no write can follow a failed read.
@@ -33,7 +28,7 @@ function listRowKeys(rows: RowsByCollection): string[] {
 export function createRecordWriter(storage: KeyValueStorage, snapshot: Snapshot): RecordWriter {
   let { intactRows: storedRows, lastRowId, setAsideEntries, isFirstLaunch } = snapshot;
 
-  async function writeManifest(rows: RowsByCollection): Promise<void> {
+  async function writeManifest(rows: PerCollection<readonly Row[]>): Promise<void> {
     const manifest: Manifest = {
       version: FORMAT_VERSION,
       rowIds: mapCollections((name) => rows[name].map((row) => row.id)),
@@ -41,11 +36,7 @@ export function createRecordWriter(storage: KeyValueStorage, snapshot: Snapshot)
     await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
   }
 
-  async function writeRows(
-    name: StoredName,
-    records: readonly StoredRecord[],
-    writtenKeys: string[],
-  ): Promise<Row[]> {
+  async function writeRows(name: StoredName, records: readonly StoredRecord[]): Promise<Row[]> {
     const rows: Row[] = [];
     for (const row of planRows(storedRows[name], records)) {
       if ('id' in row) {
@@ -53,31 +44,20 @@ export function createRecordWriter(storage: KeyValueStorage, snapshot: Snapshot)
         continue;
       }
       lastRowId += 1;
-      const key = getRowKey(name, lastRowId);
-      await storage.setItem(key, row.json);
-      writtenKeys.push(key);
+      await storage.setItem(getRowKey(name, lastRowId), row.json);
       rows.push({ id: lastRowId, records: row.records, jsonLength: row.json.length });
     }
     return rows;
   }
 
-  async function writeCollections(
-    records: PerCollection<readonly StoredRecord[]>,
-  ): Promise<RowsByCollection> {
-    const rows = { ...storedRows };
-    const writtenKeys: string[] = [];
-    try {
-      for (const name of STORED_NAMES) rows[name] = await writeRows(name, records[name], writtenKeys);
-      return rows;
-    } catch (error) {
-      // On a full disk, the rows of each failed attempt would take the space that the next one needs.
-      await Promise.allSettled(writtenKeys.map((key) => storage.removeItem(key)));
-      throw error;
-    }
-  }
-
   async function removeUnreferencedRows(): Promise<void> {
-    const referencedKeys = new Set(listRowKeys(storedRows));
+    // A write can be rejected after it took effect, so the stored manifest may differ from storedRows.
+    const { rowIds } = manifestSchema.parse(parseJson((await storage.getItem(MANIFEST_KEY)) ?? ''));
+    const referencedKeys = new Set(
+      STORED_NAMES.flatMap((name) =>
+        [...rowIds[name], ...storedRows[name].map((row) => row.id)].map((id) => getRowKey(name, id)),
+      ),
+    );
     for (const key of await storage.getAllKeys()) {
       if (key.startsWith(ROW_KEY_PREFIX) && !referencedKeys.has(key)) await storage.removeItem(key);
     }
@@ -92,12 +72,16 @@ export function createRecordWriter(storage: KeyValueStorage, snapshot: Snapshot)
       for (const { key, text } of setAsideEntries) await storage.setItem(key, text);
       setAsideEntries = [];
 
-      const rows = await writeCollections(records);
-      await writeManifest(rows);
-      storedRows = rows;
-
-      // The commit is complete whether or not this succeeds, and the next commit removes what is left.
-      await removeUnreferencedRows().catch(() => undefined);
+      try {
+        const rows = { ...storedRows };
+        for (const name of STORED_NAMES) rows[name] = await writeRows(name, records[name]);
+        await writeManifest(rows);
+        storedRows = rows;
+      } finally {
+        // After a failure this frees the space for a retry. It does not affect the outcome of the commit,
+        // and the next commit removes what is left.
+        await removeUnreferencedRows().catch(() => undefined);
+      }
     },
   };
 }
