@@ -49,8 +49,13 @@ export function readCode(text: string): string | undefined {
   return length >= MIN_CODE_LENGTH && length <= maxLength ? code : undefined;
 }
 
+/** Returns a code of letters only that ends its sentence: "KXWPRT". */
+export function readLetterCode(text: string): string | undefined {
+  return /^(?!BELOW|ABOVE|EXPIRE|REQUIRED|NEEDED)[A-Z]{5,8}(?=[.,\n]|$)/.exec(text)?.[0];
+}
+
 export function formatCode(code: string): string {
-  return code.replace(/ ?[-·一] ?/g, '-');
+  return /^\d(?: \d)+$/.test(code) ? code.replaceAll(' ', '') : code.replace(/ ?[-·一] ?/g, '-');
 }
 
 /** True for the shelf, row and item form of parcel stations, which little else shares. */

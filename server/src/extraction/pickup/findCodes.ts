@@ -4,7 +4,7 @@ import { findKeywords, hasKeyword } from '../text/keywords';
 import { findLabelledValues } from '../text/labelledValues';
 import { getPageText } from '../text/layout';
 import { findCarrier } from './carriers';
-import { isShelfCode, isShortShelfCode, readCode, readIdentifier } from './codeSyntax';
+import { isShelfCode, isShortShelfCode, readCode, readIdentifier, readLetterCode } from './codeSyntax';
 import {
   CARD_NUMBER_LABELS,
   COLLECTION_WORDS,
@@ -128,10 +128,12 @@ function isAboutCollection(text: string): boolean {
   return isAboutParcel && (hasKeyword(body, COLLECTION_WORDS) || /[凭憑].{4,50}取/s.test(body));
 }
 
-/** An SMS thread mixes unrelated messages, so a Chinese message has to supply its own context. */
+/** A thread mixes parcel notices with login codes, so the page's context is not enough for these. */
 function acceptsGenericLabel({ text }: Message): boolean {
-  if (hasKeyword(text, LOGIN_WORDS)) return hasKeyword(text, PARCEL_WORDS) && isAboutCollection(text);
-  return !text.includes('验证码') || isAboutCollection(text);
+  const isLogin = text
+    .split(/\. |。/)
+    .some((sentence) => /\d{4}/.test(sentence) && hasKeyword(sentence, LOGIN_WORDS));
+  return !isLogin && (!text.includes('验证码') || isAboutCollection(text));
 }
 
 /** Finds a code that a sentence such as "Enter this code at the locker" refers to. */
@@ -157,7 +159,8 @@ function findCardNumbers(page: TextPage, messages: Message[]): FoundCode[] {
 }
 
 /** Finds the pickup codes of a page by the strongest evidence that yields any, in reading order. */
-export function findCodes(page: TextPage, messages: Message[]): FoundCode[] {
+export function findCodes(ocrPage: TextPage, messages: Message[]): FoundCode[] {
+  const page = { ...ocrPage, lines: messages.flatMap(({ lines }) => lines) };
   const text = messages.map((message) => message.text).join('\n');
   const isCollection = isAboutCollection(text);
   const isStation = hasChinese(text) && (hasKeyword(text, PARCEL_WORDS) || findCarrier(text) !== undefined);
@@ -179,6 +182,7 @@ export function findCodes(page: TextPage, messages: Message[]): FoundCode[] {
         ? listStandaloneCodes(page, messages).filter(({ code }) => isShortShelfCode(code))
         : [],
     () => (isCollection ? findDisplayedCode(page, messages) : []),
+    () => findLabelledCodes(page, messages, SPECIFIC_CODE_LABELS, readLetterCode).map(markAsShape),
     () => (isCollection ? findCardNumbers(page, messages) : []),
     () => (isCollection && isStation ? findShelfCodes(messages, isShortShelfCode) : []).map(markAsShape),
     () =>

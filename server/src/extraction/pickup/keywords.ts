@@ -37,6 +37,7 @@ export const PARCEL_WORDS = parseKeywordList(`
 
 export const COLLECTION_WORDS = parseKeywordList(`
   collect, pickup, picked up, locker, waiting, retrieve, held at, holding, missed you, access point
+  package room, parcel room, mail room, kiosk
   取件, 取货, 提货, 自提, 领取, 来取, 取您, 取你, 取包, 取快, 取尾, 取运, 取走, 速取, 自取, 待取, 已到, 柜, 货架
 `);
 

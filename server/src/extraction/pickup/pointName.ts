@@ -17,9 +17,9 @@ const POINT_NOUNS = parseKeywordList(`
 `);
 
 const ARRIVAL =
-  '[到送抵]达|(?:存放|暂存|放置)[在于至到]?|[送放存寄递运投][至到在入]|前往|到了?|[至在去]|已[放存入](?![至到在入放置])';
+  '[到送抵][达達]|(?:存放|暂存|放置)[在于至到]?|[送放存寄递运投][至到在入]|前往|到了?|[至在去]|已[放存入](?![至到在入放置])';
 const CHINESE_END =
-  '[,。;!?\\n\\t【】]|$|请|[凭憑]|取[件货]码|提货码|(?:领|来|自|提|免费|扫码)?取(?![件货]?[点柜处])|提货(?!点)';
+  '[,。;!?\\n\\t【】]|$|[请請]|[凭憑]|取[件货]码|提货码|(?:领|来|自|提|免费|扫码)?取(?![件货]?[点柜处])|提货(?!点)';
 // "已到达长兴路北段店,"
 const CHINESE_PHRASE = new RegExp(`(?<![正现存收签迟])(?:${ARRIVAL}):?(.{2,60}?)(?=${CHINESE_END})`, 'gu');
 // "站" in "到站凭码取件", "21:00" in "9:00至21:00"
@@ -54,7 +54,8 @@ function findLabelledPoint(text: string): string | undefined {
         !/(?:收[货件]|寄件|delivery |email |your )$/i.test(text.slice(Math.max(0, start - 9), start)),
     )
     .map(({ keyword, start, end }) => {
-      const isHeading = keyword.includes(' ') || hasChinese(keyword) || start === 0;
+      const isHeading =
+        keyword.includes(' ') || hasChinese(keyword) || start === 0 || text.charAt(start - 1) === '\n';
       const separator = isHeading ? /^(?::\s?|[\n\t])/ : /^:\s?/;
       const following = text.slice(end, end + MAX_POINT_NAME_LENGTH);
       if (!separator.test(following)) return undefined;

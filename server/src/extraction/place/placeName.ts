@@ -1,0 +1,42 @@
+import type { TextLine } from '../../ocr/TextLine';
+import { toTitleCase } from '../text/formatText';
+import { findKeyword, hasKeyword } from '../text/keywords';
+
+import { listFeatures } from './features';
+import { FEATURE_HEADINGS, HOURS_HEADINGS, NON_NAME_WORDS, OPENING_WORDS } from './keywords';
+import { readScheduleTokens } from './scheduleTokens';
+
+const MIN_CONFIDENCE = 0.8;
+const MAX_NAME_LENGTH = 40;
+const HEADINGS = [...HOURS_HEADINGS, ...FEATURE_HEADINGS, ...OPENING_WORDS];
+const GREETING = /^(?:welcome(?: to)?|欢迎(?:光临|来到)|本[店馆]|our\b) ?/i;
+
+/** Returns the part of `text` that could name a place: "Car park" in "Car park opening hours". */
+function readName(text: string): string | undefined {
+  const name = text
+    .slice(0, findKeyword(text, HEADINGS)?.start)
+    .replace(GREETING, '')
+    .replace(/[\s:,-]{1,4}$/, '');
+  const isName =
+    /\p{L}{3}|\p{Script=Han}{2}/u.test(name) &&
+    name.length <= MAX_NAME_LENGTH &&
+    !/^[a-z(*]|\d{4}|@|\.com/.test(name) &&
+    !hasKeyword(name, NON_NAME_WORDS) &&
+    readScheduleTokens(name).length === 0;
+  return isName ? name : undefined;
+}
+
+/** Finds the name of the place: the largest line that is not a heading, hours, a rule or a listed amenity. */
+export function findPlaceName(lines: TextLine[]): { name: string; line: TextLine } | undefined {
+  const [largest] = lines
+    .flatMap((line, index) => {
+      const name = line.confidence >= MIN_CONFIDENCE ? readName(line.text) : undefined;
+      // "Harbour Cafe" is a name at the top of a sign or before a heading, and an amenity elsewhere.
+      const isTitle = name !== line.text || (index === 0 && !/free|wi-?fi|免费/i.test(name));
+      return name && (isTitle || listFeatures([line]).length === 0)
+        ? [{ name: toTitleCase(name), line }]
+        : [];
+    })
+    .sort((first, second) => second.line.box.height - first.line.box.height);
+  return largest;
+}
