@@ -1,6 +1,7 @@
 import {
   CANCEL_WORD,
   COPULA,
+  MANAGE_SUFFIX,
   MANAGE_VERB,
   MANAGED_NOUN,
   OTHER_OPENER,
@@ -42,10 +43,9 @@ const INTENT_MARKERS: [Intent, RegExp][] = [
   ['reminder', compilePhrase(`${REMIND_REQUEST}|reminder|(?!^schedule)${CALENDAR_NOUN}`)],
 ];
 
+const ELAPSED_CLAUSE = `(?:it(?:'s| has) been ${MASK}|${MASK} (?:(?:is|are) (?:up|over)|has|have))`;
 // "tell me when 5 minutes are up"
-const ELAPSED_REQUEST = compilePhrase(
-  `^(?:(?:\\w+ me|(?:let me )?know) )?(?:when|once) (?:it(?:'s| has) been ${MASK}|${MASK} (?:(?:is|are) (?:up|over)|has|have))`,
-);
+const ELAPSED_REQUEST = compilePhrase(`^(?:(?:\\w+ me|(?:let me )?know) )?(?:when|once) ${ELAPSED_CLAUSE}`);
 const QUESTION = compilePhrase(`^(?:${MASK},? )*(?:${QUESTION_WORD}|${QUESTION_OPENER})`);
 // "when it is 5 pm, remind me" and "tomorrow is my birthday" only look like questions.
 const FALSE_QUESTION = compilePhrase(`^when (?:it|i|the)\\b.* ${REMIND_REQUEST}|^${MASK} is(?! it| there)`);
@@ -55,9 +55,7 @@ const RECALL = compilePhrase(
     `(?:all|any|my) (?:\\w+ ){0,2}(?:reminders|alarms|events|schedule|calendar))`,
 );
 const WITHDRAWN = compilePhrase(`${WITHDRAWAL}|${TIMER_ADJUSTMENT}`);
-const MANAGEMENT = compilePhrase(
-  `^(?:${MASK},? )*${MANAGE_VERB}\\b.*\\b${MANAGED_NOUN}|(?:alarm|timer)s? (?:off|stop)|(?:alarm|timer|reminder)\\b.* instead`,
-);
+const MANAGEMENT = compilePhrase(`^(?:${MASK},? )*${MANAGE_VERB}\\b.*\\b${MANAGED_NOUN}|${MANAGE_SUFFIX}`);
 const QUERY_OR_CANCELLATION = compilePhrase(`${QUERY_PHRASE}|${CANCEL_WORD}`);
 const PAST_OR_OPINION = compilePhrase(`^(?=i |we )${REMARK}|went off`);
 const CONVERSATION = compilePhrase(

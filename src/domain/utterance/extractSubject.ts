@@ -24,9 +24,10 @@ const CREATE = compilePhrase(
   `(?:${CREATE_VERB} |^)(?:${ITEM_MODIFIER} ){0,5}${ITEM_NOUN}(?: set)?(?: for me)?`,
 );
 const WAKE = compilePhrase(WAKE_REQUEST);
+const DESTINATION = `(?:to|on|in|into|onto) (?:(?:my|the|our|${MASK}) (?:\\w+ )?)?`;
 // "to my work calendar", "mark my calendar"
 const CALENDAR = compilePhrase(
-  `(?:(?:to|on|in|into|onto) (?:(?:my|the|our|${MASK}) (?:\\w+ )?)?|(?:^|${CALENDAR_OBJECT_VERB} )(?:my |the )?(?=calendar))${CALENDAR_NOUN}(?: with)?`,
+  `(?:${DESTINATION}|(?:^|${CALENDAR_OBJECT_VERB} )(?:my |the )?(?=calendar))${CALENDAR_NOUN}(?: with)?`,
 );
 const PREAMBLE = compilePhrase(`^(?:${COURTESY}|${OBLIGATION}|i(?:'d| would|'ll)?(?= (?:like|need|want) ))`);
 const CALENDAR_COMMAND = compilePhrase(`^${CALENDAR_VERB}`);
@@ -35,7 +36,9 @@ const LEAD_IN = compilePhrase(`^(?:${OBLIGATION}|${SUBJECT_LEAD_IN}|please|need|
 const CLAUSE_TAIL = compilePhrase(`(?:${CLOSING_COURTESY}|${DANGLING_WORD})$`);
 const EMPTY = compilePhrase(`^(?:(?:and|to|that|about|of|${COURTESY}) )*(?:${EMPTY_CLAUSE}|${COURTESY})?$`);
 const TIMER = compilePhrase(TIMER_NOUN, 'g');
-const LABEL_EDGE = compilePhrase(`^(?:${COURTESY}|${TIMER_FILLER})|(?:${CLOSING_COURTESY}|${TIMER_FILLER})$`);
+const LABEL_EDGE = compilePhrase(
+  `^(?:${COURTESY}|${OBLIGATION}|${TIMER_FILLER})|(?:${CLOSING_COURTESY}|${TIMER_FILLER})$`,
+);
 
 function capitalize(text: string): string {
   // "iPhone" keeps its own capitals.

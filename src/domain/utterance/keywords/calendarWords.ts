@@ -5,8 +5,10 @@ import { matchAny } from '../patterns';
 export const WEEKDAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 export const WEEKDAY = `(?:${WEEKDAY_NAMES.join('|')})`;
 
-export const MONTH = matchAny(`jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?, july?,
-  aug(?:ust)?, sep(?:t|tember)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?`);
+export const MONTH = matchAny(`
+  jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?, july?, aug(?:ust)?, sep(?:t|tember)?,
+  oct(?:ober)?, nov(?:ember)?, dec(?:ember)?
+`);
 
 export const HOLIDAYS = [
   { name: 'christmas eve', date: 'december 24' },
@@ -28,12 +30,15 @@ export const ORDINAL = `(?:\\d{1,2}(?:st|nd|rd|th)|${ORDINAL_WORDS_PATTERN})`;
 export const TIME_ZONE = matchAny('[ecmp][sd]t, gmt, utc, bst, cet, (?:eastern|central|pacific)(?: time)?');
 
 /** After one of these, a number is a quantity or an address, not a date or a time. */
-export const COUNTED_NOUN = matchAny(`percent, degrees?, dollars?, pounds?, euros?, bucks, cents, people,
-  persons?, guests?, times, hundred, thousand, cups?, inch(?:es)?, miles?, tsp, tbsp, teaspoons?, tablespoons?,
-  tablets?, pills?, floor, grade, round, row, shelf, page, edition, anniversary, birthday, time, try,
-  seconds?, minutes?, mins?, hours?, days?, weeks?, months?, years?,
-  (?:\\w+ )?(?:street|st|avenue|ave|road|rd|lane|boulevard|blvd)`);
+export const COUNTED_NOUN = matchAny(`
+  percent, degrees?, dollars?, pounds?, euros?, bucks, cents, people, persons?, guests?, times, hundred,
+  thousand, cups?, inch(?:es)?, miles?, tsp, tbsp, teaspoons?, tablespoons?, tablets?, pills?, floor,
+  grade, round, row, shelf, page, edition, anniversary, birthday, time, try, seconds?, minutes?, mins?,
+  hours?, days?, weeks?, months?, years?, (?:\\w+ )?(?:street|st|avenue|ave|road|rd|lane|boulevard|blvd)
+`);
 
 /** Words that may follow a date or a time that has no marker of its own: "the 5th to …", "for six please". */
-export const CLAUSE_WORD = matchAny(`at, to, that, about, for, from, and, so, i, we, is, in, on, with, please,
-  remind, set, add, put, thanks, called, named, labell?ed, because, around, by, starting`);
+export const CLAUSE_WORD = matchAny(`
+  at, to, that, about, for, from, and, so, i, we, is, in, on, with, please, remind, set, add, put, thanks,
+  called, named, labell?ed, because, around, by, starting
+`);

@@ -13,6 +13,12 @@ const TENS = matchAny('twenty, thirty, forty, fifty');
 const TIME_UNIT = matchAny('seconds?, minutes?, hours?');
 const CLOCK_SUFFIX = matchAny("am, pm, o'clock");
 const DAY = `(?:today|tomorrow|tonight|${WEEKDAY})`;
+const DELAY_LENGTH = `(?:${CARDINAL} (?:minutes|hours|days|weeks)|(?:half an|an|one) hour)`;
+const SPOKEN_CLOCK = `\\b(?:at|alarm for) ${HOUR_WORD}(?: ${TWO_DIGIT_WORDS_PATTERN})?`;
+const BEFORE_INFINITIVE = matchAny(`remind me, reminder, forget, remember, need, ${CLOCK_SUFFIX},
+  \\bat ${ONE_DIGIT_WORD_PATTERN}`);
+const REQUEST_OPENER = matchAny(`what, when, how, is, do i, did, can, please, remind, wake me, cancel, delete,
+  (?:set|start|stop|add) (?:an?|the|my)`);
 
 const PUNCTUATION_RULES: RewriteRule[] = [
   { regex: /[‘’`]/g, replacement: "'" },
@@ -73,11 +79,17 @@ const WORD_HOMOPHONES: [source: string, replacement: string][] = [
   [`four(?<=(?:alarm|reminder) four)(?= (?:${HOUR_WORD}|noon|${DAY})\\b)`, 'for'],
   [`(?:two|too)(?<=quarter t[wo]o)(?= ${HOUR})`, 'to'],
   [
-    `(?:two|too)(?<=(?:remind me|reminder|forget|remember|need|${CLOCK_SUFFIX}|\\bat ${ONE_DIGIT_WORD_PATTERN}) t[wo]o)` +
+    `(?:two|too)(?<=${BEFORE_INFINITIVE} t[wo]o)` +
       `(?= [a-z])(?! (?:${TIME_UNIT}|days|weeks|months|times|and|${CLOCK_SUFFIX}|${CARDINAL})\\b)`,
     'to',
   ],
-  ['uh+|um+|erm|eh|hmm+', ''],
+  // "remind me and forty minutes"
+  [`and?(?= ${DELAY_LENGTH}\\b)(?<=(?:remind|wake) me\\b.*)(?<!(?:${TIME_UNIT}|hundred) and)`, 'in'],
+  // "at nine fifteen an"
+  [
+    `(?:(?:an|him|i am)(?=$| (?:to|on|every|${DAY})\\b)|and(?=$| to\\b))(?<=${SPOKEN_CLOCK} \\w+(?: am)?)`,
+    'am',
+  ],
 ];
 
 function compileRule([source, replacement]: [string, string]): RewriteRule {
@@ -90,11 +102,18 @@ function compileNumberRule([homophones, replacement]: [string, string]): Rewrite
   return compileRule([`(?=${homophones})(?:${contexts.join('|')})`, replacement]);
 }
 
+const NOISE_RULES = [
+  compileRule(['uh+|um+|erm|eh|hmm+', '']),
+  // The engine transcribes a breath before the request as a short word.
+  compileRule([`^(?:the|to|for|of|a|but)(?= ${REQUEST_OPENER}\\b)`, '']),
+];
+
 /** Applied in order. */
 export const REWRITE_RULES: RewriteRule[] = [
   ...PUNCTUATION_RULES,
   ...SPELLINGS.map(compileRule),
   ...NUMBER_HOMOPHONES.map(compileNumberRule),
   ...WORD_HOMOPHONES.map(compileRule),
+  ...NOISE_RULES,
   { regex: /^ +| +$| (?= )/g, replacement: '' },
 ];

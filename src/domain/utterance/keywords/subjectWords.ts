@@ -5,23 +5,32 @@ import { matchAny } from '../patterns';
 export const CATEGORY_WORDS: [Category, string][] = [
   [
     'medicine',
-    matchAny(`medicines?, medications?, meds, pills?, tablets, vitamins?, antibiotics?, insulin, inhaler, dose,
-      prescriptions?, pharmacy, (?:eye|ear) ?drops, aspirin, ibuprofen, paracetamol, supplements?, painkillers?`),
+    matchAny(`
+      medicines?, medications?, meds, pills?, tablets, vitamins?, antibiotics?, insulin, inhaler, dose,
+      prescriptions?, pharmacy, (?:eye|ear) ?drops, aspirin, ibuprofen, paracetamol, supplements?,
+      painkillers?
+    `),
   ],
   [
     'bill',
-    matchAny(`pay, payments?, (?<!(?:call|text|email|meet|with|ask|tell|see) )bills?, rent, mortgage, invoices?, tax(?:es)?, insurance, subscription,
-      credit card, loan, tuition, fees?`),
+    matchAny(`
+      pay, payments?, (?<!(?:call|text|email|meet|with|ask|tell|see) )bills?, rent, mortgage, invoices?,
+      tax(?:es)?, insurance, subscription, credit card, loan, tuition, fees?
+    `),
   ],
   [
     'travel',
-    matchAny(`flights?, fly(?:ing)?, plane, airport, boarding, train, bus, ferry, taxi, hotel, trip, passport,
-      visa, vacation, holiday, luggage, suitcase, cruise`),
+    matchAny(`
+      flights?, fly(?:ing)?, plane, airport, boarding, train, bus, ferry, taxi, hotel, trip, passport,
+      visa, vacation, holiday, luggage, suitcase, cruise
+    `),
   ],
   [
     'food',
-    matchAny(`milk, eggs, bread, yogh?urt, cheese, meat, chicken, fish, fruit, vegetables, leftovers, groceries,
-      grocery, fridge, freezer, defrost, thaw, cook, bake, oven, breakfast, lunch, dinner, supper`),
+    matchAny(`
+      milk, eggs, bread, yogh?urt, cheese, meat, chicken, fruit, vegetables, leftovers, groceries, grocery,
+      fridge, freezer, defrost, thaw, cook, bake, oven, breakfast, lunch, dinner, supper
+    `),
   ],
 ];
 
@@ -40,6 +49,7 @@ export const COUNTDOWN_TYPE_WORDS: [BuiltInTypeId, string][] = [
 export const MORNING_SUBJECT = matchAny(
   'wake, waking, awake, be up, get(?: me)? up, breakfast, morning, sunrise',
 );
-export const AFTERNOON_SUBJECT =
-  matchAny(`dinner, supper, party, drinks, movies?, cinema, concert, bed(?:time)?,
-  afternoon, evening, night, sunset, after (?:work|school)`);
+export const AFTERNOON_SUBJECT = matchAny(`
+  dinner, supper, party, drinks, movies?, cinema, concert, bed(?:time)?, afternoon, evening, night, sunset,
+  after (?:work|school)
+`);

@@ -24,6 +24,13 @@ const RANGE_END = `(?: ?[-–] ?| (?:to|until|till) )${HOUR_12}(?::\\d\\d| thirt
 const NOT_COUNT = `(?![%°/]|[:.,]\\d|[ -]${COUNTED_NOUN}\\b)`;
 const BEFORE_CLAUSE = `(?:${CLAUSE_END}|(?= ${CLAUSE_WORD}\\b))`;
 const SCHEDULING_WORD = matchAny('alarms?, reminder, set(?: it)?, up, calendar, appointment, meeting, call');
+const RANGE_SEPARATOR = '(?: ?[-–] ?| (?:to|and|until|till) )';
+const BEFORE_TYPED_RANGE = '(?=[\\d:]{1,5} ?(?:[ap]m ?)?[-–] ?[\\d:]{1,5} ?[ap]m)';
+const END_CLOCK = `(?<endHour>${HOUR_12})(?::\\d\\d| thirty)?(?: ?(?<endMeridiem>am|pm))?`;
+const ROUND_OFFSET = 'half|quarter|five|ten|twenty(?:[ -]five)?|5|10|2[05]';
+const DAY_PART_PREPOSITION = '(?:early |late |first thing )?(?:in|for|during) the |at (?=night)';
+const TIMER_LENGTH = `(?<count>${CARDINAL})(?::(?<seconds>[0-5]\\d))?`;
+const BEFORE_CLOCK_MARKER = "(?= ?(?:am|pm|o'clock))";
 
 function toClock(hourText: string, minute: number, meridiem: string | undefined): Clock | undefined {
   const hour = parseNumber(hourText);
@@ -100,23 +107,23 @@ function defineRule(source: string, read: TimingRule['read']): TimingRule {
 export const CLOCK_RULES: TimingRule[] = [
   // "timer for 1:30" and "timer for ten" are lengths with no unit, and not times of day.
   defineRule(
-    `(?<=\\b(?:timer|countdown) )(?:for )?(?<count>${CARDINAL})(?::(?<seconds>[0-5]\\d))?(?=$|[.!]$|,? please| for )`,
+    `(?<=\\b(?:timer|countdown) )(?:for )?${TIMER_LENGTH}(?=$|[.!]$|,? please| for )`,
     readTimerLength,
   ),
   // "in the morning", and "night" after a date
   defineRule(
-    `(?:(?:early |late |first thing )?(?:in|for|during) the |at (?=night)|(?<=${MASK} )(?:early )?)(?<dayPart>${DAY_PART})(?:'?s)?`,
+    `(?:${DAY_PART_PREPOSITION}|(?<=${MASK} )(?:early )?)(?<dayPart>${DAY_PART})(?:'?s)?`,
     ({ dayPart }) => ({ timing: { dayPart: dayPart as DayPart } }),
   ),
   // "from 2 to 4 pm", "2-4pm"
   defineRule(
-    `(?:(?:from|between) |${AT}?(?=[\\d:]{1,5} ?(?:[ap]m ?)?[-–] ?[\\d:]{1,5} ?[ap]m))${HOUR}${MINUTE}?${MERIDIEM}?` +
-      `(?: ?[-–] ?| (?:to|and|until|till) )(?<endHour>${HOUR_12})(?::\\d\\d| thirty)?(?: ?(?<endMeridiem>am|pm))?${NOT_COUNT}`,
+    `(?:(?:from|between) |${AT}?${BEFORE_TYPED_RANGE})${HOUR}${MINUTE}?${MERIDIEM}?` +
+      `${RANGE_SEPARATOR}${END_CLOCK}${NOT_COUNT}`,
     readRangeStart,
   ),
   // "a quarter to six", "at half six"
   defineRule(
-    `${PREPOSITION}(?:a )?(?<offset>half|quarter|five|ten|twenty(?:[ -]five)?|5|10|2[05]|\\w+(?= (?:minutes )?past))` +
+    `${PREPOSITION}(?:a )?(?<offset>${ROUND_OFFSET}|${CARDINAL}(?= (?:minutes )?past| minutes to))` +
       `(?:(?: minutes)? (?<direction>past|after|to|till?)|(?<=(?:at|for) half)) ` +
       `(?<hour>${HOUR_12}|noon|midnight)${O_CLOCK}?${MERIDIEM}?${NOT_COUNT}`,
     readRelativeClock,
@@ -130,7 +137,7 @@ export const CLOCK_RULES: TimingRule[] = [
   defineRule(`${AT}(?<routine>${Object.keys(ROUTINE_HOURS).join('|')})(?: ?time)?(?! with)`, readRoutine),
   // "six thirty pm", "7 o'clock"
   defineRule(
-    `${PREPOSITION}${HOUR}${MINUTE}?(?= ?(?:am|pm|o'clock))${O_CLOCK}?${MERIDIEM}?(?:${RANGE_END} ?[ap]m)?${SUFFIX}`,
+    `${PREPOSITION}${HOUR}${MINUTE}?${BEFORE_CLOCK_MARKER}${O_CLOCK}?${MERIDIEM}?(?:${RANGE_END} ?[ap]m)?${SUFFIX}`,
     readClock,
   ),
   // "18:30"

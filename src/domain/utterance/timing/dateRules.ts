@@ -38,6 +38,13 @@ const NOT_CLOCK = "(?! ?(?:am|pm|o'clock)\\b|[:.]\\d)";
 const NOT_COUNT = `(?! ${COUNTED_NOUN}\\b)`;
 const POSSESSIVE = "(?:'?s)?";
 const COUNT = `(?<count>${CARDINAL}|an?|a couple(?: of)?) (?<unit>day|week|fortnight|month|year)s?`;
+const ISO_DATE = '20\\d\\d-\\d\\d-\\d\\d';
+const DOTTED_DATE = '\\d\\d?[.-]\\d\\d?[.-]20\\d\\d';
+const SLASHED_DATE = '(?!24/7)\\d\\d?/\\d\\d?(?:/(?:20)?\\d\\d)?';
+const NEXT_MONTH_BEFORE = '(?:(?<monthBefore>next) month,? (?:on )?)?';
+const MONTH_AFTER = ' (?:day )?(?:of )?(?<monthAfter>the|this|next) month';
+const WEEK_BEFORE = '(?:(?<weekBefore>this|next) week,? (?:on )?)?';
+const WEEKDAY_MODIFIER = '(?:(?:(?:this|the) (?:up)?coming|(?<modifier>this|next|last|coming)) )?';
 
 /** Resolves a phrase that is in chrono's own vocabulary to its next occurrence. */
 function resolveDate(phrase: string, today: Date, parser = casual): Date {
@@ -109,11 +116,14 @@ function readWeekday(groups: Groups, { today }: TimingContext): TimingReading {
   };
 }
 
-function readMonthEdge({ edge, month, which }: Groups, { today }: TimingContext): TimingReading {
+function readMonthEdge({ edge, month, which }: Groups, { today, hasRepeat }: TimingContext): TimingReading {
   const dayInMonth = month ? resolveDate(`${month} 28`, today) : addMonths(today, which === 'next' ? 1 : 0);
   const isEnd = edge === 'end' || edge === 'last day';
   const from = month || which === 'next' ? startOfMonth(dayInMonth) : today;
-  return { timing: { date: isEnd ? lastDayOfMonth(dayInMonth) : findDayOfMonth(1, from) } };
+  const date = isEnd ? lastDayOfMonth(dayInMonth) : findDayOfMonth(1, from);
+  // A monthly repeat stays on the last day only if it starts on a 31st.
+  const isRepeatInexact = hasRepeat && isEnd && date.getDate() < 31;
+  return { timing: { date }, uncertainField: isRepeatInexact ? 'repeat' : undefined };
 }
 
 function readHoliday({ holiday = '' }: Groups, { today }: TimingContext): TimingReading | undefined {
@@ -161,8 +171,8 @@ export const DATE_RULES: TimingRule[] = [
   ),
   // "3/4/27", but not the name in "The 9/11 Report" or the fraction in "1/2 cup"
   defineRule(
-    `${NAMED_WEEKDAY}(?<!\\b(?:the|an?|my|\\d) |/)(?<digits>\\d{4}-\\d\\d-\\d\\d|\\d\\d?[.-]\\d\\d?[.-]\\d{4}|` +
-      `(?!24/7)\\d\\d?/\\d\\d?(?:/\\d{2,4})?)(?! (?:of|an?)\\b)${NOT_COUNT}`,
+    `${NAMED_WEEKDAY}(?<!\\b(?:the|an?|my|\\d) |/)(?<digits>${ISO_DATE}|${DOTTED_DATE}|` +
+      `${SLASHED_DATE})(?!/)(?! (?:of|an?)\\b)${NOT_COUNT}`,
     readNumericDate,
   ),
   // "the end of next month"
@@ -173,8 +183,8 @@ export const DATE_RULES: TimingRule[] = [
   ),
   // "monday the 28th", but not "the second floor"
   defineRule(
-    `(?:(?<monthBefore>next) month,? (?:on )?)?${NAMED_WEEKDAY}(?:the |(?<=(?:\\bon|day|${MASK}) ))(?<day>${ORDINAL})` +
-      `(?: (?:day )?(?:of )?(?<monthAfter>the|this|next) month|${CLAUSE_END}|(?= (?:${CLAUSE_WORD}\\b|\\d))|` +
+    `${NEXT_MONTH_BEFORE}${NAMED_WEEKDAY}(?:the |(?<=(?:\\bon|day|${MASK}) ))(?<day>${ORDINAL})` +
+      `(?:${MONTH_AFTER}|${CLAUSE_END}|(?= (?:${CLAUSE_WORD}\\b|\\d))|` +
       `(?<=\\b(?:on|by|day) the ${ORDINAL})(?! of\\b)${NOT_COUNT})`,
     readDayOfMonth,
   ),
@@ -200,7 +210,7 @@ export const DATE_RULES: TimingRule[] = [
   ),
   // "tuesday of next week"
   defineRule(
-    `(?:(?<weekBefore>this|next) week,? (?:on )?)?(?:(?:(?:this|the) (?:up)?coming|(?<modifier>this|next|last|coming)) )?` +
+    `${WEEK_BEFORE}${WEEKDAY_MODIFIER}` +
       `(?<weekday>${WEEKDAY})(?:'s)?(?: (?:of )?(?<weekAfter>this|next) week)?`,
     readWeekday,
   ),

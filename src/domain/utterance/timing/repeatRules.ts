@@ -21,10 +21,16 @@ const EVERY = '(?:(?:on|for|of) )?(?:each and every|every|each)(?: single)?';
 const REPEAT_VERB = '(?:(?:and |that |to )?(?:repeat(?:s|ing|ed)?|recurring)(?: it)? )?';
 const INTERVAL = `(?:other|alternate|second|third|few|couple of|half(?: an)?|${CARDINAL})`;
 const UNIT = matchAny(`minute, hour, day, week, fortnight, month, quarter, year, ${DAY_PART}`);
-const WEEKDAY_LIST = `(?<weekdayList>${WEEKDAY}s?(?:(?:,? and |,? |, ?| ?[&/] ?)(?:every |on )?${WEEKDAY}s?){0,6})`;
+const LIST_SEPARATOR = '(?:,? and |,? |, ?| ?[&/] ?)(?:every |on )?';
+const WEEKDAY_LIST = `(?<weekdayList>${WEEKDAY}s?(?:${LIST_SEPARATOR}${WEEKDAY}s?){0,6})`;
 const FREQUENCY = `(?:twice|thrice|${CARDINAL} times)`;
 // After a definite determiner the word describes the subject: "the monthly report".
 const NOT_ADJECTIVE = '(?:(?<!\\b(?:the|my|our|his|her|their) )|(?=\\w+ (?:reminder|alarm)))';
+const OF_EVERY_MONTH = '(?:of |in )?(?:every|each|the) month';
+const WEEKDAY_RANGE = `(?<first>${WEEKDAY})(?: (?:through|thru|to) | ?- ?)(?<last>${WEEKDAY})`;
+const EVERY_UNSUPPORTED_UNIT = `(?:${EVERY}|once an?)(?= (?:minute|hour|fortnight|quarter|year))`;
+const UNSUPPORTED_ADVERB = 'hourly|fortnightly|bi-?(?:week|month)ly|quarterly|yearly|annually';
+const SUPPORTED_UNIT = `(?:(?<unit>day|week|month)(?: of the week)?|(?<dayPart>${DAY_PART}))`;
 
 function getNearestRepeat(unit: string): Repeat {
   return NEAREST_REPEATS.find(([words]) => words.test(unit))?.[1] ?? 'daily';
@@ -92,14 +98,11 @@ export const REPEAT_RULES: TimingRule[] = [
   })),
   // "the first monday of every month"
   defineRule(
-    `(?:(?:on )?the |every )?(?<position>${ORDINAL}|last) (?<weekday>${WEEKDAY}) (?:of |in )?(?:every|each|the) month`,
+    `(?:(?:on )?the |every )?(?<position>${ORDINAL}|last) (?<weekday>${WEEKDAY}) ${OF_EVERY_MONTH}`,
     readWeekdayOfMonth,
   ),
   // "monday through friday"
-  defineRule(
-    `(?:${EVERY} (?:day )?)?(?:from |on |for )?(?<first>${WEEKDAY})(?: (?:through|thru|to) | ?- ?)(?<last>${WEEKDAY})`,
-    readWeekdayRange,
-  ),
+  defineRule(`(?:${EVERY} (?:day )?)?(?:from |on |for )?${WEEKDAY_RANGE}`, readWeekdayRange),
   // "every other monday and thursday"
   defineRule(`(?:${EVERY}|on all) (?:(?<interval>${INTERVAL}) )?${WEEKDAY_LIST}`, readWeekdayList),
   // "on mondays", but not the possessive in "mondays meeting"
@@ -114,13 +117,13 @@ export const REPEAT_RULES: TimingRule[] = [
   ),
   // "every two weeks", "twice a day"
   defineRule(
-    `(?:${EVERY} (?!one |1 )${INTERVAL}|${FREQUENCY} (?:a|per|each|every)|(?:${EVERY}|once an?)(?= (?:minute|hour|fortnight|quarter|year)))` +
+    `(?:${EVERY} (?!one |1 )${INTERVAL}|${FREQUENCY} (?:a|per|each|every)|${EVERY_UNSUPPORTED_UNIT})` +
       ` (?<unit>${UNIT})s?`,
     readUnsupportedUnit,
   ),
   // "fortnightly"
   defineRule(
-    `${NOT_ADJECTIVE}(?<unit>hourly|fortnightly|bi-?(?:week|month)ly|quarterly|yearly|annually|${FREQUENCY} (?:dai|week|month)ly)`,
+    `${NOT_ADJECTIVE}(?<unit>${UNSUPPORTED_ADVERB}|${FREQUENCY} (?:dai|week|month)ly)`,
     readUnsupportedUnit,
   ),
   // "every" in "every june 3rd"
@@ -130,10 +133,7 @@ export const REPEAT_RULES: TimingRule[] = [
     timing: { repeat: 'monthly', date: findDayOfMonth(parseNumber(day), today), dateCycle: 'month' },
   })),
   // "every evening"
-  defineRule(
-    `(?:${EVERY}|once (?:a|per|every))(?: one| 1)? (?:(?<unit>day|week|month)(?: of the week)?|(?<dayPart>${DAY_PART}))`,
-    readUnit,
-  ),
+  defineRule(`(?:${EVERY}|once (?:a|per|every))(?: one| 1)? ${SUPPORTED_UNIT}`, readUnit),
   // "in the mornings"
   defineRule(`(?:in the|on) (?<dayPart>${DAY_PART})s`, readUnit),
   // "on a weekly basis"

@@ -3,7 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { TextRange } from '../normalizeText';
-import { MASK } from '../patterns';
+import { MASK, matchAny } from '../patterns';
 import { CLOCK_RULES } from './clockRules';
 import { DATE_RULES } from './dateRules';
 import { REPEAT_RULES } from './repeatRules';
@@ -11,10 +11,12 @@ import type { Timing, TimingPhrase } from './Timing';
 
 const RULES = [...REPEAT_RULES, ...DATE_RULES, ...CLOCK_RULES];
 
+// "in about " in "in about ten minutes"
 const DURATION_PREFIX =
   /(?:\b(?:(?<delay>in|after|within)|for) )?(?:(?:about|around|exactly|another|like) )?$/;
-const DURATION_SUFFIX =
-  /^(?: (?:(?<delay>from now|later)|(?<lead>before(?:hand)?|prior(?: to)?|ahead(?: of)?|early|earlier|in advance))\b|'? time\b)?/;
+const LEAD_WORD = matchAny('before(?:hand)?, prior(?: to)?, ahead(?: of)?, early, earlier, in advance');
+// " from now" in "ten minutes from now"
+const DURATION_SUFFIX = new RegExp(`^(?: (?:(?<delay>from now|later)|(?<lead>${LEAD_WORD}))\\b|'? time\\b)?`);
 // "a second timer" and "a day off" name no length of time.
 const NON_DURATION = /^a (?:sec(?:ond)?|day)\b/;
 
