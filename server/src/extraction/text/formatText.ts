@@ -31,3 +31,10 @@ export function toTitleCase(text: string): string {
     /[AEIOUY]/.test(word) ? word.charAt(0) + word.slice(1).toLowerCase() : word,
   );
 }
+
+/** Tells a sentence from a label, a heading or a table row. */
+export function isProse(text: string): boolean {
+  const lowerCaseWordCount = text.match(/(?<![A-Za-z])[a-z]{2,}/g)?.length ?? 0;
+  const chineseCharacterCount = text.match(/\p{Script=Han}/gu)?.length ?? 0;
+  return lowerCaseWordCount >= 3 || (chineseCharacterCount >= 8 && /[,。!】您请請]/.test(text));
+}

@@ -41,7 +41,10 @@ function compileKeyword(keyword: string): CompiledKeyword {
   const { text } = foldText(keyword);
   const variants = [text];
   if (text.length >= MIN_LENGTH_WITH_ONE_EDIT) {
-    variants.push(...[...text].map((_, index) => `${text.slice(0, index)}[^\\n]?${text.slice(index + 1)}`));
+    const innerEdits = [...text.slice(2)].map(
+      (_, index) => `${text.slice(0, index + 1)}.?${text.slice(index + 2)}`,
+    );
+    variants.push(...innerEdits, text.slice(1), text.slice(0, -1));
   }
   return { keyword, foldedLength: text.length, pattern: new RegExp(variants.join('|'), 'g') };
 }
@@ -69,6 +72,7 @@ function isPlausibleMatch(
   if (!/[a-z]/i.test(keyword)) return true;
   const matchedText = text.slice(start, end);
   if ((countMatches(matchedText, /\d/g) - countMatches(keyword, /\d/g)) * 2 >= foldedLength) return false;
+  if (/\D$/.test(keyword) && /^\d{2}$/.test(text.slice(end - 1, end + 1))) return false;
   if (foldedLength >= MIN_LENGTH_WITHOUT_START_BOUNDARY) return true;
   if (!isWordBoundary(text, start)) return false;
   if (countMatches(matchedText, /\s+/g) > countMatches(keyword, /[\s.]/g)) return false;
@@ -118,4 +122,12 @@ export function hasKeyword(text: string, keywords: readonly string[]): boolean {
 /** Counts the distinct entries of `keywords` that occur in `text`. */
 export function countKeywords(text: string, keywords: readonly string[]): number {
   return new Set(findKeywords(text, keywords).map(({ keyword }) => keyword)).size;
+}
+
+/** Splits a list that is separated by commas or line breaks, which keeps long keyword lists compact. */
+export function splitKeywords(list: string): string[] {
+  return list
+    .split(/[,\n]/)
+    .map((keyword) => keyword.trim())
+    .filter((keyword) => keyword !== '');
 }

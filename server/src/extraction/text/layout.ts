@@ -1,5 +1,5 @@
 import type { Box, TextLine, TextPage } from '../../ocr/TextLine';
-import { joinTexts } from './formatText';
+import { isProse, joinTexts } from './formatText';
 
 /** Several lines merged into one: `text` is their joined text and `box` encloses them. */
 export interface TextGroup extends TextLine {
@@ -9,6 +9,7 @@ export interface TextGroup extends TextLine {
 /** In line heights. */
 const MAX_WRAP_GAP = 0.9;
 const MAX_GAP_BELOW = 2.5;
+const MAX_WORD_GAP = 0.6;
 
 export function getRight(box: Box): number {
   return box.left + box.width;
@@ -51,11 +52,14 @@ function mergeLines(lines: TextLine[], text: string): TextGroup {
 }
 
 /** Appends each line to the latest group whose last line it continues, or starts a group with it. */
-function chainLines(lines: TextLine[], isContinuation: (previous: Box, next: Box) => boolean): TextLine[][] {
+function chainLines(
+  lines: TextLine[],
+  isContinuation: (previous: TextLine, next: TextLine) => boolean,
+): TextLine[][] {
   const groups: TextLine[][] = [];
   for (const line of lines) {
     const group = groups.findLast((members) =>
-      members.slice(-1).some((previous) => isContinuation(previous.box, line.box)),
+      members.slice(-1).some((previous) => isContinuation(previous, line)),
     );
     if (group) group.push(line);
     else groups.push([line]);
@@ -63,15 +67,19 @@ function chainLines(lines: TextLine[], isContinuation: (previous: Box, next: Box
   return groups;
 }
 
-/** Merges the lines that sit side by side into rows, top to bottom, with a space between cells. */
-export function groupRows(lines: TextLine[]): TextGroup[] {
+function mergeCells(lines: TextLine[], isNextCell: (previous: Box, next: Box) => boolean): TextGroup[] {
   const leftToRight = lines.toSorted((first, second) => first.box.left - second.box.left);
-  return chainLines(leftToRight, isSameRow)
-    .map((cells) => mergeLines(cells, cells.map(({ text }) => text).join(' ')))
-    .sort((first, second) => first.box.top - second.box.top);
+  return chainLines(leftToRight, (previous, next) => isNextCell(previous.box, next.box)).map((cells) =>
+    mergeLines(cells, cells.map(({ text }) => text).join(' ')),
+  );
 }
 
-function isWrappedContinuation(previous: Box, next: Box): boolean {
+/** Merges the lines that sit side by side into rows, top to bottom, with a space between cells. */
+export function groupRows(lines: TextLine[]): TextGroup[] {
+  return mergeCells(lines, isSameRow).sort((first, second) => first.box.top - second.box.top);
+}
+
+function isWrappedContinuation({ box: previous }: TextLine, { box: next }: TextLine): boolean {
   const height = Math.min(previous.height, next.height);
   return (
     next.top > previous.top + height / 2 &&
@@ -86,6 +94,35 @@ export function joinWrappedLines(lines: TextLine[]): TextGroup[] {
   return chainLines(lines, isWrappedContinuation).map((members) =>
     mergeLines(members, joinTexts(members.map(({ text }) => text))),
   );
+}
+
+function isNextWord(previous: Box, next: Box): boolean {
+  const height = Math.min(previous.height, next.height);
+  return (
+    isSameRow(previous, next) &&
+    Math.max(previous.height, next.height) < height * 1.6 &&
+    -getHorizontalOverlap(previous, next) < height * MAX_WORD_GAP
+  );
+}
+
+function isSentenceContinuation(previous: TextLine, next: TextLine): boolean {
+  return (
+    isProse(previous.text) &&
+    !/[.。!?]$/.test(previous.text) &&
+    !/^[^\d:,]{1,16}:/.test(next.text) &&
+    previous.box.width > next.box.width * 0.7 &&
+    Math.abs(previous.box.left - next.box.left) < previous.box.height &&
+    isWrappedContinuation(previous, next)
+  );
+}
+
+/** Rejoins the phrases that OCR split into several boxes and the sentences that wrap, in reading order. */
+export function joinPhrases(page: TextPage): TextPage {
+  const phrases = groupRows(mergeCells(page.lines, isNextWord)).flatMap(({ lines }) => lines);
+  const lines = chainLines(phrases, isSentenceContinuation).map((members) =>
+    mergeLines(members, joinTexts(members.map(({ text }) => text))),
+  );
+  return { ...page, lines };
 }
 
 /** Lists the lines to the right of `box` on its row, nearest first. */

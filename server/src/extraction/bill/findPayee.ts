@@ -1,0 +1,38 @@
+import type { TextLine, TextPage } from '../../ocr/TextLine';
+import { findLabelledName } from '../admission/details';
+import { listHeadings, tidyName } from '../text/headings';
+import { hasKeyword } from '../text/keywords';
+import { getPageText, listLinesBelow } from '../text/layout';
+import { BILL_BOILERPLATE, COMPANY_KEYWORDS, PAYEE_LABELS, RECIPIENT_LABELS } from './keywords';
+
+// "【国家电网】", the sender of a Chinese text message
+const MESSAGE_SENDER = /^[【[]([^】\]\n]{2,16})[】\]]/m;
+/** The letterhead, as a fraction of the height from the first line to the last. */
+const LETTERHEAD_HEIGHT = 0.25;
+
+function listLetterheadNames(page: TextPage): TextLine[] {
+  const tops = page.lines.map(({ box }) => box.top);
+  const maxTop = Math.min(...tops) + (Math.max(...tops) - Math.min(...tops)) * LETTERHEAD_HEIGHT;
+  const recipientLines = page.lines
+    .filter(({ text }) => hasKeyword(text, RECIPIENT_LABELS) || /^to:?$/i.test(text))
+    .flatMap(({ box }) =>
+      listLinesBelow(page, {
+        ...box,
+        top: box.top - box.height * 2,
+        height: box.height * 2,
+        width: box.width + box.height * 6,
+      }),
+    );
+  const lines = page.lines.filter(
+    (line) => line.box.top <= maxTop && !recipientLines.includes(line) && !/^\d|:/.test(line.text),
+  );
+  return listHeadings({ ...page, lines }, BILL_BOILERPLATE);
+}
+
+export function findPayee(page: TextPage): string | undefined {
+  const statedName = findLabelledName(page, PAYEE_LABELS) ?? MESSAGE_SENDER.exec(getPageText(page))?.[1];
+  if (statedName !== undefined) return statedName;
+  const names = listLetterheadNames(page);
+  const name = names.find(({ text }) => hasKeyword(text, COMPANY_KEYWORDS)) ?? names[0];
+  return name && tidyName(name.text);
+}

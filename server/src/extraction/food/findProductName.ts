@@ -1,0 +1,35 @@
+import type { TextPage } from '../../ocr/TextLine';
+import { findLabelledName } from '../admission/details';
+import { EXPIRY_LABELS } from '../expiry/keywords';
+import { listHeadings, tidyName } from '../text/headings';
+import { hasKeyword, splitKeywords } from '../text/keywords';
+import { joinWrappedLines } from '../text/layout';
+import { FOOD_NAMES, PACKAGING_KEYWORDS } from './keywords';
+
+const NAME_LABELS = splitKeywords('product name, 产品名称, 食品名称, 商品名称, 品名');
+const SMALL_PRINT_KEYWORDS = [
+  ...PACKAGING_KEYWORDS.filter((keyword) => !['organic', 'fat', '口味'].includes(keyword)),
+  ...EXPIRY_LABELS.keywords,
+  ...splitKeywords('contains, may contain, store, distributed, see, 公司, 地址'),
+];
+// "500g" and what follows it
+const QUANTITY = / ?\d[\d.]* ?(?:k?g|ml|l|oz|lb|克|毫升)(?![a-z]).*/i;
+const MAX_NAME_LENGTH = 40;
+
+/** Prefers the largest heading that names a food; the largest heading alone is often only the brand. */
+export function findProductName(page: TextPage): { name: string; isUncertain: boolean } | undefined {
+  const labelledName = findLabelledName(page, NAME_LABELS);
+  if (labelledName) return { name: labelledName, isUncertain: false };
+  const headings = listHeadings(page, SMALL_PRINT_KEYWORDS).filter(
+    ({ text }) => !/,.*,|^[A-Z]*\d\w*$/.test(text),
+  );
+  const foodHeading = headings.find(({ text }) => hasKeyword(text, FOOD_NAMES));
+  const heading = foodHeading ?? headings.find(({ text }) => !/\d/.test(text));
+  if (!heading) return undefined;
+  const block = joinWrappedLines(page.lines.filter((line) => headings.includes(line))).find(({ lines }) =>
+    lines.includes(heading),
+  );
+  const isLatinBlock = block && block.text.length <= MAX_NAME_LENGTH && /^[\x20-\x7e]+$/.test(block.text);
+  const name = tidyName((isLatinBlock ? block : heading).text.replace(QUANTITY, ''));
+  return name === '' ? undefined : { name, isUncertain: !foodHeading };
+}

@@ -1,0 +1,150 @@
+import type { Duration } from 'date-fns';
+import { findTimes } from '../dates/findTimes';
+import { parseChineseNumber } from '../dates/parseChineseNumber';
+import { parsePeriod } from '../expiry/findShelfLife';
+import { findKeyword, findKeywords, hasKeyword, splitKeywords } from '../text/keywords';
+import { AS_REQUIRED_KEYWORDS } from './keywords';
+
+export interface Schedule {
+  /** `HH:mm`, ascending. */
+  times: string[];
+  repeat: 'daily' | 'weekly';
+  hasPrintedTimes: boolean;
+  course?: Duration;
+}
+
+const TIMES_BY_DAILY_COUNT: Record<number, string[]> = {
+  1: ['08:00'],
+  2: ['08:00', '20:00'],
+  3: ['08:00', '14:00', '20:00'],
+  4: ['08:00', '12:00', '16:00', '20:00'],
+  5: ['07:00', '11:00', '15:00', '19:00', '23:00'],
+};
+const EVENING = '20:00';
+const BEDTIME = '22:00';
+const DAY_PARTS: [time: string, keywords: string[]][] = [
+  [
+    '08:00',
+    splitKeywords(
+      'morning, mornings, breakfast, mane, qam, 早上, 早晨, 晨起, 每早, 早餐, 早饭, 早晚, 早中晚',
+    ),
+  ],
+  ['13:00', splitKeywords('noon, midday, lunch, lunchtime, afternoon, 中午, 午餐, 午饭, 早中晚')],
+  [EVENING, splitKeywords('evening, dinner, supper, teatime, qpm, 晚上, 晚餐, 晚饭, 每晚, 早晚, 早中晚')],
+  [BEDTIME, splitKeywords('bedtime, night, nightly, before bed, nocte, qhs, 睡前')],
+];
+const DAILY_COUNT_PHRASES: [count: number, keywords: string[]][] = [
+  [4, splitKeywords('four times, qid, qds, q.i.d')],
+  [
+    3,
+    splitKeywords(
+      'three times, thrice, tid, tds, t.i.d, with each meal, with meals, after each meal, after meals, 三餐',
+    ),
+  ],
+  [2, splitKeywords('twice, two times, bid, bd, b.i.d')],
+  [
+    1,
+    splitKeywords(
+      'once daily, once a day, one time, daily, a day, per day, each day, every day, qd, od, 每日, 每天',
+    ),
+  ],
+];
+const MEAL_PHRASES = ['with meals', 'after meals'];
+const WEEKLY_KEYWORDS = splitKeywords('weekly, a week, every week, per week, each week, 每周, 一周一次');
+/** Frequencies that a daily or weekly repeat cannot express. */
+const IRREGULAR_FREQUENCY =
+  /every ?(?:other|second|\d+) ?(?:day|week)|alternate ?days|monthly|a month|隔日|隔天/i;
+
+// "Do not take more than 8 in a day", "每日不超过4次"
+const LIMIT_CLAUSE =
+  /(?:do ?not|don't|no more|not more|not to exceed|max(?:imum)?\b)[^.\n]{0,60}|[^,。;\n]{0,8}不[得可要]?超[过過][^,。;\n]{0,10}/gi;
+// "up to 4 times", "every 4-6 hours": the patient chooses when to take it.
+const OPTIONAL_FREQUENCY = /up ?to ?\w+ ?times|every ?\w+ ?(?:-|to) ?\w+ ?h(?:ou)?r|\d[-~]\d小[时時]/i;
+// "3 times a day", "3x daily", "一日3次", "2次/日"
+const NUMERIC_COUNT =
+  /([1-5]) ?(?:times?|x) ?(?:a |per |each |\/)?(?:day|daily)|[每一1] ?[日天][^\d一二两兩三四次,。]{0,3}([1-5一二两兩三四])(?:[-~至]\d)? ?次|([1-5])次\/[日天]/i;
+// "every 8 hours", "q12h", "每8小时"
+const INTERVAL = /(?:every|\bq|每隔?) ?(\d{1,2}|four|six|eight|twelve) ?(?:h(?:ou)?rs?|h\b|小[时時])/i;
+const INTERVAL_WORDS: Record<string, number> = { four: 4, six: 6, eight: 8, twelve: 12 };
+// "1-0-1": doses at morning, noon and night
+const DOSE_GRID = /(?<![\d-])([012]) ?- ?([012]) ?- ?([012])(?![\d-])/;
+// "for 7 days", "x 5 days", "连服5天"
+const COURSE =
+  /(?:for|\bx|×|duration:?|连服|连用|連服|共|疗程|療程|服用|天[数數]:?) ?(?:the next |a total of )?([^,.。\n]{1,14})/gi;
+
+function spreadOverDay(intervalHours: number): string[] {
+  const hours = Array.from({ length: 24 / intervalHours }, (_, index) => (8 + index * intervalHours) % 24);
+  // Moving the cycle two hours earlier keeps a dose off midnight.
+  const shiftedHours = hours.includes(0) ? hours.map((hour) => (hour + 22) % 24) : hours;
+  return shiftedHours.map((hour) => `${String(hour).padStart(2, '0')}:00`).sort();
+}
+
+function parseIntervalTimes(text: string): string[] | undefined {
+  const interval = INTERVAL.exec(text)?.[1]?.toLowerCase();
+  const intervalHours = INTERVAL_WORDS[interval ?? ''] ?? Number(interval);
+  return intervalHours >= 4 && 24 % intervalHours === 0 ? spreadOverDay(intervalHours) : undefined;
+}
+
+function parseGridTimes(text: string): string[] | undefined {
+  const doses = DOSE_GRID.exec(text)?.slice(1);
+  return doses && TIMES_BY_DAILY_COUNT[3]?.filter((_, index) => doses[index] !== '0');
+}
+
+function parseDailyCount(text: string): number | undefined {
+  const numeral = NUMERIC_COUNT.exec(text)?.slice(1).find(Boolean);
+  if (numeral) return parseChineseNumber(numeral);
+  const listCounts = (acceptsKeyword: (keyword: string) => boolean): number[] =>
+    DAILY_COUNT_PHRASES.filter(([, keywords]) =>
+      findKeywords(text, keywords).some(({ keyword }) => acceptsKeyword(keyword)),
+    ).map(([count]) => count);
+  // "With meals" gives the frequency only when nothing else does.
+  return listCounts((keyword) => !MEAL_PHRASES.includes(keyword))[0] ?? listCounts(() => true)[0];
+}
+
+function parseTimes(text: string): Pick<Schedule, 'times' | 'hasPrintedTimes'> | undefined {
+  const dailyCount = parseDailyCount(text);
+  const fitsCount = ({ length }: string[]): boolean =>
+    length > 0 && (dailyCount === undefined || dailyCount === 1 || length === dailyCount);
+  const printedTimes = findTimes(text)
+    .filter(
+      ({ start, certainty }) =>
+        certainty !== 'possible' && /\b(?:at|and) $|[,、和及于] ?$/i.test(text.slice(0, start)),
+    )
+    .map(({ time }) => time);
+  if (fitsCount(printedTimes)) return { times: [...new Set(printedTimes)].sort(), hasPrintedTimes: true };
+  const namedTimes = DAY_PARTS.filter(([, keywords]) => hasKeyword(text, keywords)).map(([time]) => time);
+  // "Every evening at bedtime" is one dose.
+  const isOneLateDose = namedTimes.length !== dailyCount && namedTimes.includes(BEDTIME);
+  const dayPartTimes = namedTimes.filter((time) => !(isOneLateDose && time === EVENING));
+  const times =
+    parseGridTimes(text) ??
+    parseIntervalTimes(text) ??
+    (fitsCount(dayPartTimes) ? dayPartTimes : TIMES_BY_DAILY_COUNT[dailyCount ?? 0]);
+  return times?.length ? { times, hasPrintedTimes: false } : undefined;
+}
+
+function parseCourse(text: string): Duration | undefined {
+  return [...text.matchAll(COURSE)]
+    .map(([, period = '']) => parsePeriod(period.replace(/^an? /i, '1 ')))
+    .find((course) => course !== undefined);
+}
+
+/** Reads a fixed schedule from dosing directions. "When required" and irregular directions have none. */
+export function parseDirections(directions: string): Schedule | undefined {
+  const text = directions.replace(LIMIT_CLAUSE, ' ');
+  if (
+    hasKeyword(directions, AS_REQUIRED_KEYWORDS) ||
+    OPTIONAL_FREQUENCY.test(text) ||
+    IRREGULAR_FREQUENCY.test(text)
+  ) {
+    return undefined;
+  }
+  const course = parseCourse(text);
+  const weekly = findKeyword(text, WEEKLY_KEYWORDS);
+  if (weekly && !/for ?$/i.test(text.slice(0, weekly.start))) {
+    const isOnceWeekly = (parseDailyCount(text) ?? 1) === 1 && !/[2-6二两三] ?(?:times|次)/i.test(text);
+    return isOnceWeekly ? { times: ['08:00'], repeat: 'weekly', hasPrintedTimes: false, course } : undefined;
+  }
+  const times = parseTimes(text);
+  return times && { ...times, repeat: 'daily', course };
+}

@@ -1,0 +1,107 @@
+import type { RecognizedItem } from '@snapdue/common/recognition';
+import type { TextLine, TextPage } from '../../ocr/TextLine';
+import { buildReminder } from '../buildReminder';
+import { addToDate, getNextDateAtTime } from '../dates/localDates';
+import { classifyPackage } from '../expiry/classifyPackage';
+import { findDrugName, parseDrugName } from '../medicine/findDrugName';
+import { ADMINISTRATION_KEYWORDS, AS_REQUIRED_KEYWORDS } from '../medicine/keywords';
+import { parseDirections, type Schedule } from '../medicine/parseDirections';
+import type { CaptureContext, SceneMatch } from '../Scene';
+import { getLanguage, joinTexts } from '../text/formatText';
+import { getFontSize } from '../text/headings';
+import { hasKeyword } from '../text/keywords';
+import { getPageText, groupRows } from '../text/layout';
+import { splitBefore } from '../text/splitBefore';
+
+interface Prescription {
+  drug: ReturnType<typeof findDrugName>;
+  directions: string;
+  schedule: Schedule;
+}
+
+const TITLE_FORMATS = {
+  en: (name = 'medicine'): string => `Take ${name}`,
+  zh: (name?: string): string => (name ? `用药：${name}` : '用药'),
+};
+const MAX_DRUG_COUNT = 6;
+const MAX_DIRECTIONS_ROW_COUNT = 4;
+
+function isDirectionsRow({ text }: TextLine): boolean {
+  return hasKeyword(text, ADMINISTRATION_KEYWORDS) || parseDirections(text) !== undefined;
+}
+
+function joinRows(rows: TextLine[]): string {
+  return joinTexts(rows.map(({ text }) => text));
+}
+
+/** The rows from the first with directions to the last, without the label's addresses and warnings. */
+function quoteDirections(rows: TextLine[]): string {
+  const startIndex = Math.max(0, rows.findIndex(isDirectionsRow));
+  const candidates = rows.slice(startIndex, startIndex + MAX_DIRECTIONS_ROW_COUNT);
+  const endIndex = candidates.findLastIndex(
+    (row) => isDirectionsRow(row) || /days|weeks|food|\d天/i.test(row.text),
+  );
+  return joinRows(candidates.slice(0, endIndex + 1));
+}
+
+function readPrescription(rows: TextLine[], drug: Prescription['drug']): Prescription[] {
+  const schedule = parseDirections(joinRows(rows));
+  return schedule ? [{ drug, schedule, directions: quoteDirections(rows) }] : [];
+}
+
+/** A doctor's prescription lists several drugs, each followed by its directions; a label has one. */
+function findPrescriptions(page: TextPage): Prescription[] {
+  const rows = groupRows(page.lines.filter((line) => getFontSize(line) === line.box.height));
+  const sections = splitBefore(rows, ({ text }) => parseDrugName(text) !== undefined)
+    .map((sectionRows) => ({ rows: sectionRows, name: parseDrugName(sectionRows[0]?.text ?? '') }))
+    .filter(
+      (section) =>
+        section.rows.some(isDirectionsRow) || hasKeyword(joinRows(section.rows), AS_REQUIRED_KEYWORDS),
+    );
+  const names = new Set(sections.flatMap(({ name }) => name ?? []));
+  if (names.size < 2) return readPrescription(rows, findDrugName(page));
+  return sections
+    .slice(0, MAX_DRUG_COUNT)
+    .flatMap(({ rows: sectionRows, name }) =>
+      name ? readPrescription(sectionRows, { name, isUncertain: false }) : [],
+    );
+}
+
+/** Each dose starts at its next occurrence and runs for the whole course, so no dose is lost or added. */
+function buildDoseReminders(
+  { drug, directions, schedule }: Prescription,
+  context: CaptureContext,
+): RecognizedItem[] {
+  const title = TITLE_FORMATS[getLanguage(context.locale)](drug?.name);
+  return schedule.times.map((time) => {
+    const date = getNextDateAtTime(time, context);
+    const repeatUntil = schedule.course && addToDate(addToDate(date, schedule.course), { days: -1 });
+    return buildReminder(
+      {
+        title,
+        date,
+        time,
+        category: 'medicine',
+        repeat: schedule.repeat,
+        repeatUntil,
+        note: directions || undefined,
+      },
+      { title: drug?.isUncertain, time: !schedule.hasPrintedTimes, date: schedule.repeat === 'weekly' },
+    );
+  });
+}
+
+/** Dosing directions on a pharmacy label, a prescription or a medicine box. */
+export default function extractPrescription(page: TextPage, context: CaptureContext): SceneMatch | undefined {
+  const pageText = getPageText(page);
+  const { category, hasVocabulary } = classifyPackage(pageText);
+  if (category !== 'medicine' || !hasVocabulary) return undefined;
+  const hasDirections = hasKeyword(pageText, ADMINISTRATION_KEYWORDS);
+  const prescriptions = findPrescriptions(page).filter(
+    ({ drug }) => hasDirections || drug?.isUncertain === false,
+  );
+  const [firstItem, ...otherItems] = prescriptions.flatMap((prescription) =>
+    buildDoseReminders(prescription, context),
+  );
+  return firstItem && { items: [firstItem, ...otherItems], score: 0.93 };
+}
