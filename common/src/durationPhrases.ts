@@ -1,3 +1,4 @@
+import { listMatches } from './listMatches';
 import { CARDINAL_WORDS_PATTERN, parseNumber, TWO_DIGIT_WORDS_PATTERN } from './numberWords';
 
 export interface DurationPhrase {
@@ -118,6 +119,6 @@ function addUnitlessRemainder({ unitSec, ...phrase }: DurationTerm, text: string
 
 /** Finds the English durations in `text`, in order: "1h30", "3-4 min", "an hour and a half". */
 export function findDurationPhrases(text: string): DurationPhrase[] {
-  const terms = Array.from(text.matchAll(TERM), parseTerm);
+  const terms = listMatches(text, TERM).map(parseTerm);
   return mergeTerms(terms, text).map((term) => addUnitlessRemainder(term, text));
 }

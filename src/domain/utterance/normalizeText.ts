@@ -1,3 +1,4 @@
+import { listMatches } from '@snapdue/common/listMatches';
 import { REWRITE_RULES, type RewriteRule } from './keywords/rewriteRules';
 
 /** Sixty seconds of fast speech is about 1,000 characters. Longer text is not parsed. */
@@ -21,7 +22,7 @@ export function getSourceRange({ sourceRanges }: NormalizedText, range: TextRang
 }
 
 function applyRule(input: NormalizedText, { regex, replacement }: RewriteRule): NormalizedText {
-  const matches = Array.from(input.text.matchAll(regex));
+  const matches = listMatches(input.text, regex);
   if (matches.length === 0) {
     return input;
   }

@@ -55,10 +55,12 @@ describe('text that creates nothing', () => {
     expect(parse(text)).toMatchObject({ kind: 'none', title });
   });
 
-  it.each(['do the dishes at 5', 'change the sheets on sunday', 'check the oven in 10 minutes'])(
-    'accepts the task "%s", which opens like a question or a change',
-    (text) => {
-      expect(parse(text).kind).toBe('reminder');
-    },
-  );
+  it.each([
+    'do the dishes at 5',
+    'change the sheets on sunday',
+    'check the oven in 10 minutes',
+    'add friday to my calendar as sports day',
+  ])('accepts the task "%s", which opens like a question or a change', (text) => {
+    expect(parse(text).kind).toBe('reminder');
+  });
 });

@@ -64,7 +64,9 @@ export const MANAGED_NOUN = matchAny(`
 `);
 
 /** Changes the length of a running timer: "add 5 minutes to the timer". */
-export const TIMER_ADJUSTMENT = `(?:add|take) ${MASK} (?:more )?(?:to|on|onto|from|off)|^${MASK} more|^add ${MASK}$`;
+export const TIMER_ADJUSTMENT = matchAny(
+  `^(?:add|take) ${MASK} (?:to|on|onto|from|off) .*timer, ^add ${MASK}$`,
+);
 
 /** Opens a command for a general voice assistant, or small talk. */
 export const OTHER_OPENER = matchAny(`
@@ -85,11 +87,19 @@ export const OTHER_TOPIC = matchAny(`
   ago, already, usually, always, ${MASK} (?:long|away|late|old)
 `);
 
+const PAST_VERB = matchAny(`
+  (?!need|feed)\\w+ed, saw, ate, ran, slept, met, made, bought, paid, left, woke, spent, lost, forgot, set,
+  got(?! (?:an?|to)\\b)
+`);
+const OPINION_WORD = matchAny(`
+  love, like(?! to), hate, feel, think, hope, wish, guess, miss, enjoy, can't, cannot, never, live, only
+`);
+
 /** Reports the past or an opinion. */
 export const REMARK = matchAny(`
   was(?:n't)?, were, went, had, did(?:n't)?, took, came, been,
-  (?:i|we|he|she|they|it|you)(?:'ve| have)? (?:just |already |really )?(?:(?!need|feed)\\w+ed|saw|ate|ran|slept|met|made|bought|paid|left|woke|spent|lost|forgot|set|got(?! (?:an?|to)\\b)),
-  (?:i|we) (?:really )?(?:love|like(?! to)|hate|feel|think|hope|wish|guess|miss|enjoy|can't|cannot|never|live|only)
+  (?:i|we|he|she|they|it|you)(?:'ve| have)? (?:just |already |really )?${PAST_VERB},
+  (?:i|we) (?:really )?${OPINION_WORD}
 `);
 
 export const COPULA = matchAny("is, are, am, i'm, we're, isn't, takes, lasts, seems, looks");

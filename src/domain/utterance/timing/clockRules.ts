@@ -11,7 +11,8 @@ import {
 import { CLAUSE_END, compilePhrase, MASK, matchAny } from '../patterns';
 import type { Clock, DayPart, Groups, TimingReading, TimingRule } from './Timing';
 
-const AT = `(?:${matchAny('(?:starting |beginning )?at, by, around, (?<!(?:minute|hour)s? )before')} (?:about |around |exactly )?|@ ?)`;
+const AT_WORD = matchAny('(?:starting |beginning )?at, by, around, (?<!(?:minute|hour)s? )before');
+const AT = `(?:${AT_WORD} (?:about |around |exactly )?|@ ?)`;
 const PREPOSITION = `(?:${AT}|(?:for|to|from|on|until|till) )?`;
 const HOUR_12 = `(?:\\d{1,2}|${HOUR_WORD})`;
 const HOUR = `(?<![:./$£€#])(?<hour>\\d{1,2}|${HOUR_WORD}|${TWO_DIGIT_WORDS_PATTERN})`;

@@ -1,4 +1,5 @@
 import { findDurationPhrases, type DurationPhrase } from '@snapdue/common/durationPhrases';
+import { listMatches } from '@snapdue/common/listMatches';
 import { addSeconds } from 'date-fns/addSeconds';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -59,7 +60,7 @@ export function scanTimingPhrases(normalizedText: string, now: Date, locale: str
 
   for (const { regex, read } of RULES) {
     const hasRepeat = phrases.some(({ timing }) => timing.repeat !== undefined);
-    const rulePhrases = Array.from(text.matchAll(regex)).flatMap((match) => {
+    const rulePhrases = listMatches(text, regex).flatMap((match) => {
       const reading = read(match.groups ?? {}, { today, locale, hasRepeat });
       return reading ? [{ ...reading, start: match.index, end: match.index + match[0].length }] : [];
     });
