@@ -8,7 +8,7 @@ import { findDayOfMonth } from './dateRules';
 import { resolveTime, type TimeContext } from './resolveTime';
 import type { Timing, UncertainField } from './Timing';
 
-export interface Schedule {
+interface Schedule {
   fields: { date: string; time?: string; repeat: Repeat; repeatUntil?: string };
   uncertainFields: UncertainField[];
 }

@@ -3,7 +3,7 @@ import { AFTERNOON_SUBJECT, MORNING_SUBJECT } from '../keywords/subjectWords';
 import { compilePhrase } from '../patterns';
 import type { Clock, DayPart, Timing } from './Timing';
 
-export interface ResolvedTime {
+interface ResolvedTime {
   /** Minutes after the midnight that starts the named day. 1440 or more for "tonight at one". */
   minuteOfDay: number;
   isUncertain: boolean;
