@@ -99,7 +99,8 @@ function scoreDisplay({ value, label, isProminent, line }: Display, panel: Panel
   if (label === 'remaining' && panel.wordCount > 0) return SCORES.labelled;
   if (hasKeyword(panel.text, OTHER_DISPLAY_WORDS) && panel.wordCount < 3) return undefined;
   if (label === 'remaining') return isProminent || isTime ? SCORES.bare : undefined;
-  if (panel.appliance && panel.wordCount >= (isProminent && isTime ? 1 : 2)) return SCORES.panel;
+  if (panel.appliance && panel.wordCount >= (isProminent && (isTime || value.type === 'duration') ? 1 : 2))
+    return SCORES.panel;
   const hasDate = panel.text
     .split('\n')
     .some((text) => findDates(text).some(({ certainty }) => certainty !== 'possible'));

@@ -88,7 +88,9 @@ export function readCookingInstructions(page: TextPage, { locale }: CaptureConte
   if (!step || (step.kind === 'unnamed' && !dish && !hasKeyword(text, COOKING_VERBS))) return undefined;
 
   const { durationSec } = step;
-  const isUncertain = step.isApproximate || otherSteps.some((other) => other.durationSec !== durationSec);
+  // A second row of a table, such as another wattage, has no verb of its own.
+  const alternatives = [...otherSteps, ...(readings.at(-1) ?? []).filter(({ kind }) => kind === 'unnamed')];
+  const isUncertain = step.isApproximate || alternatives.some((other) => other.durationSec !== durationSec);
   const label = (dish?.label ?? GENERIC_LABEL)[getLanguage(locale)];
   return {
     items: [

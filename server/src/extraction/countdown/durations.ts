@@ -9,7 +9,7 @@ const CHINESE_DURATION = new RegExp(
 );
 const ENGLISH_UNITS: Record<string, string> = { 小: 'hours', 分: 'minutes', 秒: 'seconds' };
 // "minuti", "Minuten", "m1n", "rnins"
-const MINUTE_SPELLING = /(?<=[\d½] ?-?)(?:m|rn)[i1l]n(?:ut(?:en|os?|[ie]s?)|s)?/gi;
+const MINUTE_SPELLING = /(?<=\d) ?-? ?(?:m|rn)[i1l]n(?:ut(?:en|os?|[ie]s?)|s)?/gi;
 // "3:30 minutes"
 const MINUTES_AND_SECONDS = /(?<![\d:])(\d{1,2}):([0-5]\d) ?minutes/g;
 
@@ -33,7 +33,7 @@ export function normalizeDurations(text: string): string {
       .replace(/(\d?)([13])⁄([24])/g, '$1 $2/$3')
       .replace(/(?<![\d/])([1-9])1\/2/g, '$1 1/2')
       .replace(/(?<=[a-z]{2})(?=\d)/gi, ' ')
-      .replace(MINUTE_SPELLING, 'minutes ')
+      .replace(MINUTE_SPELLING, ' minutes ')
       .replace(MINUTES_AND_SECONDS, '$1 minutes $2 seconds')
       .replace(/ {2,}/g, ' ')
   );

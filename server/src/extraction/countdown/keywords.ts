@@ -1,7 +1,7 @@
 import { parseKeywordList } from '../text/keywordList';
 
 export const REMAINING_LABELS = parseKeywordList(`
-  remaining, remain, time left, min left, mins left, minutes left, left, to go, ends in, done in, finishes in, ready in
+  remaining, remain, time left, min left, mins left, minutes left, left, to go, ends in, done in, finishes in
   est time, restzeit, restdauer, restant, restante, 剩余, 还剩, 还需, 剩下
 `);
 

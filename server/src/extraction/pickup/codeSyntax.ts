@@ -49,9 +49,11 @@ export function readCode(text: string): string | undefined {
   return length >= MIN_CODE_LENGTH && length <= maxLength ? code : undefined;
 }
 
-/** Returns a code of letters only that ends its sentence: "KXWPRT". */
-export function readLetterCode(text: string): string | undefined {
-  return /^(?!BELOW|ABOVE|EXPIRE|REQUIRED|NEEDED)[A-Z]{5,8}(?=[.,\n]|$)/.exec(text)?.[0];
+/** Returns a code of only letters or of only two characters, if it ends its clause: "KXWPRT", "56". */
+export function readUnusualCode(text: string): string | undefined {
+  return /^(?!BELOW|ABOVE|EXPIRE|REQUIRED|NEEDED)(?:[A-Z]{5,8}|[A-Z\d]\d)(?=[,。\n]|\.(?!\d)|$)/.exec(
+    text,
+  )?.[0];
 }
 
 export function formatCode(code: string): string {

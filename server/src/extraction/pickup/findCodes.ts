@@ -4,12 +4,13 @@ import { findKeywords, hasKeyword } from '../text/keywords';
 import { findLabelledValues } from '../text/labelledValues';
 import { getPageText } from '../text/layout';
 import { findCarrier } from './carriers';
-import { isShelfCode, isShortShelfCode, readCode, readIdentifier, readLetterCode } from './codeSyntax';
+import { isShelfCode, isShortShelfCode, readCode, readIdentifier, readUnusualCode } from './codeSyntax';
 import {
   CARD_NUMBER_LABELS,
   COLLECTION_WORDS,
   GENERIC_CODE_LABELS,
   LOGIN_WORDS,
+  MISSED_DELIVERY_PHRASES,
   OTHER_NUMBER_LABELS,
   PARCEL_WORDS,
   SPECIFIC_CODE_LABELS,
@@ -17,7 +18,7 @@ import {
 import type { Message } from './messages';
 
 /** What shows that a string is a pickup code, from the strongest evidence to the weakest. */
-export type CodeEvidence = 'label' | 'context' | 'cardNumber' | 'shape';
+export type CodeEvidence = 'label' | 'context' | 'doubtful' | 'shape';
 
 export interface FoundCode {
   code: string;
@@ -48,6 +49,10 @@ const CODE_BEFORE_LABEL =
 const TRACKING_NUMBER = /^(?:[A-Z]{2} ?\d[\d ]{7}|1Z|[A-Z\d]{15})/;
 const HYPHENATED_TOKEN = /(?<![A-Za-z\d*-])[A-Z\d]{1,3}(?:-[A-Za-z\d]{1,5}){1,3}(?![A-Za-z\d:-]|[号室栋])/g;
 const SIGNATURE = /【[^【】\d]{2,10}】/g;
+
+function markAsDoubtful(found: FoundCode): FoundCode {
+  return { ...found, evidence: 'doubtful' };
+}
 
 function isSameShape(first: string, second: string): boolean {
   const isHyphenated = [first, second].every((code) => isShelfCode(code) || isShortShelfCode(code));
@@ -144,9 +149,7 @@ function findDisplayedCode(page: TextPage, messages: Message[]): FoundCode[] {
   const candidates = listStandaloneCodes(page, messages.filter(acceptsGenericLabel))
     .filter(({ code }) => isReferred && /^(?:\d{4,8}|\d{3} \d{3}|[A-Z\d]{6,8})$/.test(code))
     .sort((first, second) => second.line.box.height - first.line.box.height);
-  return candidates
-    .slice(0, 1)
-    .map((found) => (candidates.length > 1 ? { ...found, evidence: 'shape' } : found));
+  return candidates.slice(0, 1).map((found) => (candidates.length > 1 ? markAsDoubtful(found) : found));
 }
 
 function findCardNumbers(page: TextPage, messages: Message[]): FoundCode[] {
@@ -155,7 +158,7 @@ function findCardNumbers(page: TextPage, messages: Message[]): FoundCode[] {
   return findLabelledCodes(page, messages, CARD_NUMBER_LABELS, readCardNumber)
     .filter(({ code }) => code.length >= 4)
     .slice(0, 1)
-    .map((found) => ({ ...found, evidence: 'cardNumber' }));
+    .map(markAsDoubtful);
 }
 
 /** Finds the pickup codes of a page by the strongest evidence that yields any, in reading order. */
@@ -182,13 +185,13 @@ export function findCodes(ocrPage: TextPage, messages: Message[]): FoundCode[] {
         ? listStandaloneCodes(page, messages).filter(({ code }) => isShortShelfCode(code))
         : [],
     () => (isCollection ? findDisplayedCode(page, messages) : []),
-    () => findLabelledCodes(page, messages, SPECIFIC_CODE_LABELS, readLetterCode).map(markAsShape),
-    () => (isCollection ? findCardNumbers(page, messages) : []),
-    () => (isCollection && isStation ? findShelfCodes(messages, isShortShelfCode) : []).map(markAsShape),
+    () => findLabelledCodes(page, messages, SPECIFIC_CODE_LABELS, readUnusualCode).map(markAsDoubtful),
+    () => (isCollection && hasKeyword(text, MISSED_DELIVERY_PHRASES) ? findCardNumbers(page, messages) : []),
+    () => (isCollection && isStation ? findShelfCodes(messages, isShortShelfCode) : []).map(markAsDoubtful),
     () =>
       listStandaloneCodes(page, messages)
         .filter(({ code }) => isShelfCode(code) && (hasChinese(text) || page.lines.length <= 2))
-        .map(markAsShape),
+        .map((found): FoundCode => ({ ...found, evidence: 'shape' })),
   ];
   for (const findByStrategy of strategies) {
     const codes = findByStrategy();
@@ -196,8 +199,4 @@ export function findCodes(ocrPage: TextPage, messages: Message[]): FoundCode[] {
       return codes.sort((a, b) => messages.indexOf(a.message) - messages.indexOf(b.message));
   }
   return [];
-}
-
-function markAsShape(found: FoundCode): FoundCode {
-  return { ...found, evidence: 'shape' };
 }

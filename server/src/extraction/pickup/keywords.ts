@@ -37,8 +37,15 @@ export const PARCEL_WORDS = parseKeywordList(`
 
 export const COLLECTION_WORDS = parseKeywordList(`
   collect, pickup, picked up, locker, waiting, retrieve, held at, holding, missed you, access point
-  package room, parcel room, mail room, kiosk
+  package room, parcel room, mail room, kiosk, is ready, parcelshop, hub, counter, compartment, post office
+  来拿, 放在, 驿站, 代收
   取件, 取货, 提货, 自提, 领取, 来取, 取您, 取你, 取包, 取快, 取尾, 取运, 取走, 速取, 自取, 待取, 已到, 柜, 货架
+`);
+
+export const MISSED_DELIVERY_PHRASES = parseKeywordList(`
+  missed you, something for you, you were out, attempted, tried to deliver, unable to deliver, could not deliver
+  couldn't deliver, collect from, collect it, collect your, awaiting collection, ready for collection, ready to collect
+  ready for pickup, 通知单, 未妥投
 `);
 
 export const LOGIN_WORDS = parseKeywordList(`

@@ -19,9 +19,12 @@ const POINT_NOUNS = parseKeywordList(`
 const ARRIVAL =
   '[到送抵][达達]|(?:存放|暂存|放置)[在于至到]?|[送放存寄递运投][至到在入]|前往|到了?|[至在去]|已[放存入](?![至到在入放置])';
 const CHINESE_END =
-  '[,。;!?\\n\\t【】]|$|[请請]|[凭憑]|取[件货]码|提货码|(?:领|来|自|提|免费|扫码)?取(?![件货]?[点柜处])|提货(?!点)';
+  '[,。;!?\\n\\t【】]|$|[请請了]|已[存超]|[凭憑]|取[件货]码|提货码|(?:领|来|自|提|免费|扫码)?取(?![件货]?[点柜处])|提货(?!点)';
 // "已到达长兴路北段店,"
-const CHINESE_PHRASE = new RegExp(`(?<![正现存收签迟])(?:${ARRIVAL}):?(.{2,60}?)(?=${CHINESE_END})`, 'gu');
+const CHINESE_PHRASE = new RegExp(
+  `(?<![正现存收签迟])(?:${ARRIVAL}):?(?![了达達请])([^,。;!?\\n\\t【】]{2,60}?)(?=${CHINESE_END})`,
+  'gu',
+);
 // "站" in "到站凭码取件", "21:00" in "9:00至21:00"
 const CHINESE_NON_POINT = /^(?:[站店柜]$|期|\d{1,2}[:点月]|[您你]的?(?:包裹|快)|[^\p{Script=Han}]*$)/u;
 
@@ -44,7 +47,10 @@ const SENTENCE_WORD = /\b(?:you|your|is|are|will|code|pin|enter|scan)\b|[您你�
 
 function tidyPointName(text: string): string {
   const name = text.replace(/^[\s:,「“"[-]{1,5}|[\s:,.。」”"\]>(-]{1,5}$/g, '');
-  return truncateText(hasChinese(name) ? name : toTitleCase(name), MAX_POINT_NAME_LENGTH);
+  const capitalized = hasChinese(name)
+    ? name
+    : toTitleCase(name).replace(/^[a-z]/, (letter) => letter.toUpperCase());
+  return truncateText(capitalized, MAX_POINT_NAME_LENGTH);
 }
 
 function findLabelledPoint(text: string): string | undefined {
@@ -56,7 +62,7 @@ function findLabelledPoint(text: string): string | undefined {
     .map(({ keyword, start, end }) => {
       const isHeading =
         keyword.includes(' ') || hasChinese(keyword) || start === 0 || text.charAt(start - 1) === '\n';
-      const separator = isHeading ? /^(?::\s?|[\n\t])/ : /^:\s?/;
+      const separator = isHeading ? /^(?::\s?|[\n\t]|[ 为在](?=\p{Script=Han}))/u : /^:\s?/;
       const following = text.slice(end, end + MAX_POINT_NAME_LENGTH);
       if (!separator.test(following)) return undefined;
       const terminator = hasChinese(following)

@@ -9,6 +9,8 @@ import { readScheduleTokens } from './scheduleTokens';
 const MIN_CONFIDENCE = 0.8;
 const MAX_NAME_LENGTH = 40;
 const HEADINGS = [...HOURS_HEADINGS, ...FEATURE_HEADINGS, ...OPENING_WORDS];
+// "Up to two hours"
+const DURATION = /(?:\d|one|two|three|four) ?hours/i;
 const GREETING = /^(?:welcome(?: to)?|欢迎(?:光临|来到)|本[店馆]|our\b) ?/i;
 
 /** Returns the part of `text` that could name a place: "Car park" in "Car park opening hours". */
@@ -22,6 +24,7 @@ function readName(text: string): string | undefined {
     name.length <= MAX_NAME_LENGTH &&
     !/^[a-z(*]|\d{4}|@|\.com/.test(name) &&
     !hasKeyword(name, NON_NAME_WORDS) &&
+    !DURATION.test(text) &&
     readScheduleTokens(name).length === 0;
   return isName ? name : undefined;
 }

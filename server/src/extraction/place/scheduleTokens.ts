@@ -38,7 +38,7 @@ const OPEN_ALL_DAY =
 const BARE_ALL_DAY =
   '(?<=(?:day|mon|fri|sat|sun|hours|时间|[一五六日]):?\\s)(?:24 ?h(?:ou)?rs?|24/7|24小时|全天)';
 const BREAK =
-  '(?:closed (?:daily )?(?:for lunch|from|between)|lunch break|午休(?:时间)?|休息时间)[^\\n]{0,25}';
+  '(?:closed (?:daily )?(?:for lunch|from|between|(?=\\d))|lunch break|午休(?:时间)?|休息时间)[^\\n]{0,25}';
 const CLOSED = 'c[l1i][o0]sed|休息(?![区室])|闭馆|闭园|闭店|公休|店休|休馆|不营业|不开放|停诊';
 
 const TOKEN = new RegExp(
@@ -61,10 +61,15 @@ const MISREAD_MERIDIEM = /(?<=\d ?)(?:([uo]m|arn)|prn)\b/gi;
 const UNSPACED_DAY =
   /(?<=mon|tues?|wed|thur?s?|fri|sat|sun|day|open|closed|[ap]m)(to|thru|through|and|)(?=mon|tue|wed|thu|fri|sat|sun)/gi;
 
+// "Sunday by appointment", and a row of a preprinted sign that was left blank: "Wed. to"
+const ROW_WITHOUT_HOURS = /^[^\d\n]{0,30}(?:by appointment|appointment only|\tto$)/gim;
+
 function repairText(text: string): string {
   const withMeridiems = text.replace(MISREAD_MERIDIEM, (_, misreadAm) => (misreadAm ? 'am' : 'pm'));
   return repairConfusions(withMeridiems)
     .replace(MISREAD_ONES, (letters) => '1'.repeat(letters.length))
+    .replace(ROW_WITHOUT_HOURS, '')
+    .replace(/(?<=between [\d:.]{1,5} ?(?:[ap]m)? )and/gi, 'to')
     .replace(UNSPACED_DAY, (_, word) => (word ? ` ${word} ` : ' '))
     .replace(/(?<=day)(?=closed|open)/gi, ' ')
     .replace(/(?<=周|星期)-/g, '一');

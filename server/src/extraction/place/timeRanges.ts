@@ -26,19 +26,22 @@ const HOUR = '(?:2[0-4]|[01]?\\d)';
 // Without a separator, only quarter hours count: "0930" is a time and "1234" is not.
 const MINUTE = '(?:(?: ?[:;] ?|[.,h])[0-5]\\d| ?(?:00|15|30|45)|[点點时](?:半|[0-5]\\d分?)?|h(?![a-z]))';
 const MERIDIEM = '(?:[ap]\\.? ?m\\.?|[ap](?![a-z])|noon|midnight|hrs|uhr)';
-const TIME = `(?:(?:(?:${MORNING}|${AFTERNOON}|中午):? ?)?${HOUR}${MINUTE}?(?!\\d)(?:[ \\t]?${MERIDIEM})?|noon|midday|midnight)`;
+const TIME = `(?:(?:(?:${MORNING}|${AFTERNOON}|中午|(?<![a-z]|\\d ?)[ap]m):? ?)?${HOUR}${MINUTE}?(?!\\d)(?:[ \\t]?${MERIDIEM})?|noon|midday|midnight)`;
 const OPEN_END = '(?:late|close|dusk|sunset|sold out)\\b';
 const RANGE_WORD = "[-~至到一_]{1,3}|to|until|'?till?|thru|(?:(?:and|[-,]) )?clos(?:es?|ing)(?: at|:)?";
 // A table with Open and Close columns has no separator, so both times must be unmistakable.
 const COLUMN_GAP = '(?:(?<=[:.]\\d\\d|m\\.?)[ \\t]|(?<=m))(?=\\d\\d?(?:[:.]\\d\\d| ?[ap]m))';
 
+// "7AM" above "3PM"
+const ROW_GAP = '(?<=m)\\n(?=\\d[\\d:.]{0,4} ?[ap]m(?:\\n|$))';
+
 /** Regular expression source for "9.30am - 5pm", "11 til late" and "早8点至晚10点". */
 export const TIME_RANGE_PATTERN =
-  `(?<![\\d$£€¥/]|\\d[.:-])(?<from>${TIME})(?:\\s?(?:${RANGE_WORD})\\s?|${COLUMN_GAP})(?<to>${TIME}|${OPEN_END})` +
-  '(?![-/.:]\\d{3}|/\\d| ?(?:%|min|days|years|yrs|people|[月岁人元号折]))';
+  `(?<![\\d$£€¥]|\\d[.:-]|(?<![\\d:.])\\d\\d?/)(?<from>${TIME})(?:\\s?(?:${RANGE_WORD})\\s?|${COLUMN_GAP}|${ROW_GAP})(?<to>${TIME}|${OPEN_END})` +
+  '(?![-/.:]\\d{3}|/\\d\\d?(?![\\d:.]| ?[ap]m)| ?(?:%|min|days|years|yrs|people|[月岁人元号折]))';
 
-const MORNING_MARK = new RegExp(`${MORNING}|\\d\\s?a|midnight`, 'i');
-const AFTERNOON_MARK = new RegExp(`${AFTERNOON}|\\d\\s?p|noon|midday|中午:? ?(?:12|0?[12])(?!\\d)`, 'i');
+const MORNING_MARK = new RegExp(`${MORNING}|^am|\\d\\s?a|midnight`, 'i');
+const AFTERNOON_MARK = new RegExp(`${AFTERNOON}|^pm|\\d\\s?p|noon|midday|中午:? ?(?:12|0?[12])(?!\\d)`, 'i');
 
 function parseTime(text: string): PrintedTime {
   const digits = text.replace('半', '30').replace(/\D/g, '') || '12';

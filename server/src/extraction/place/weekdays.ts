@@ -35,6 +35,8 @@ const FOLLOWING_TERM = `${TERM}|${BARE_NUMERAL}|(?<=[-/&] ?)(?:tu|we?|th|fr?|sa|
 /** Regular expression source for a set of days: "Mon-Thu, Sat & public holidays", "周一至五". */
 export const DAYS_PATTERN = `(?:${TERM})(?:${SEPARATOR}(?:${FOLLOWING_TERM})){0,8}`;
 
+// "Mon Fri": OCR drops a thin dash.
+const RANGE_WITHOUT_DASH = /^(?:mon\w{0,3}\.? (?:thu|fri|sat|sun)|tue\w{0,4}\.? (?:sat|sun))\w{0,5}$/i;
 const TERMS = new RegExp(FOLLOWING_TERM.replace(ENGLISH_ABBREVIATION, 'mo?|tu|we?|th|fr?|sa|su'), 'gi');
 
 function parseTerm(term: string): number[] {
@@ -51,11 +53,8 @@ export function parseDays(text: string): number[] {
   for (const { 0: term, index } of text.matchAll(TERMS)) {
     const termDays = parseTerm(term);
     const [rangeStart, rangeEnd] = [days.at(-1), termDays[0]];
-    if (
-      rangeStart !== undefined &&
-      rangeEnd !== undefined &&
-      RANGE_SEPARATOR.test(text.slice(previousEnd, index))
-    ) {
+    const isRange = RANGE_SEPARATOR.test(text.slice(previousEnd, index)) || RANGE_WITHOUT_DASH.test(text);
+    if (rangeStart !== undefined && rangeEnd !== undefined && isRange) {
       for (let day = rangeStart; day !== rangeEnd; day = (day + 1) % DAY_NAMES.length) days.push(day);
     }
     days.push(...termDays);

@@ -10,13 +10,17 @@ import type { SceneMatch } from '../Scene';
 import { findKeywords } from '../text/keywords';
 
 // A labelled code outranks the deadline and the opening hours that its notice also prints.
-const SCORES: Record<CodeEvidence, number> = { label: 0.95, context: 0.88, cardNumber: 0.88, shape: 0.28 };
+const SCORES: Record<CodeEvidence, number> = { label: 0.95, context: 0.88, doubtful: 0.75, shape: 0.28 };
 const MIN_CERTAIN_CONFIDENCE = 0.85;
 const MAX_ITEM_COUNT = 10;
 // "如已取件请忽略"
 const CONDITION = /(?:[如若]果?您?|\b(?:if|once|after|until|when) [\w ]{0,25})$/i;
 
+// A station signs for a parcel before its owner collects it: "已签收…请及时到东门驿站领取"
+const COLLECTION_REQUEST = /请[^,。]{0,30}(?:领取|取件|取货|来取)/;
+
 function isCollected({ text }: Message): boolean {
+  if (COLLECTION_REQUEST.test(text)) return false;
   return findKeywords(text, COLLECTED_PHRASES).some(({ start, end }) => {
     const isTab = text.charAt(start - 1) === '\t' || text.charAt(end) === '\t';
     return !isTab && !CONDITION.test(text.slice(Math.max(0, start - 35), start));
@@ -49,7 +53,7 @@ function isCodeUncertain({ code, message, evidence }: FoundCode): boolean {
   const isFaint = (codeLine ? [codeLine] : message.lines).some(
     ({ confidence }) => confidence < MIN_CERTAIN_CONFIDENCE,
   );
-  return isFaint || hasSuspectCharacter(code) || evidence === 'shape' || evidence === 'cardNumber';
+  return isFaint || hasSuspectCharacter(code) || evidence === 'shape' || evidence === 'doubtful';
 }
 
 function buildItem(found: FoundCode, codes: FoundCode[], messages: Message[]): RecognizedItemOf<'pickup'> {

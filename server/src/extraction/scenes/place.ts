@@ -16,9 +16,18 @@ import { hasChinese } from '../text/formatText';
 import { countKeywords, hasKeyword } from '../text/keywords';
 import { getPageText, groupRows } from '../text/layout';
 
-const SCORES = { headedHours: 0.85, weekTable: 0.7, openingWord: 0.45, amenities: 0.4, dayRange: 0.35 };
+const SCORES = {
+  headedHours: 0.85,
+  weekTable: 0.7,
+  openingWord: 0.45,
+  amenities: 0.4,
+  dayRange: 0.35,
+  bareRange: 0.2,
+};
 const MIN_CERTAIN_CONFIDENCE = 0.8;
 const MIN_WEEK_DAY_COUNT = 4;
+const MAX_SHORT_SIGN_LINE_COUNT = 4;
+const MIN_BUSINESS_DAY_MINUTES = 6 * 60;
 /** A sign has few lines; a leaflet or an article that mentions amenities has many. */
 const MAX_LINES_PER_FEATURE = 4;
 // "Free parking" is no restriction, and "4-6 hours" is no heading.
@@ -36,6 +45,13 @@ function readOwnHoursTokens(page: TextPage): ScheduleToken[] {
   return tokens.filter(({ rowIndex }) => secondaryRow < 0 || rowIndex < secondaryRow);
 }
 
+function spansBusinessDay(token: ScheduleToken): boolean {
+  return (
+    token.type === 'hours' &&
+    token.ranges.some(({ start, end = start }) => end - start >= MIN_BUSINESS_DAY_MINUTES)
+  );
+}
+
 function scoreHours(text: string, tokens: ScheduleToken[]): number | undefined {
   const documentWordCount = countKeywords(text, DOCUMENT_WORDS);
   if (hasKeyword(text, HOURS_HEADINGS)) return documentWordCount < 2 ? SCORES.headedHours : undefined;
@@ -50,7 +66,10 @@ function scoreHours(text: string, tokens: ScheduleToken[]): number | undefined {
   if (contraryWordCount > (isWeekTable && hasOpeningWord ? 1 : 0)) return undefined;
   if (isWeekTable) return SCORES.weekTable;
   if (hasOpeningWord && (coversWeek || UNMISTAKABLE_TIME.test(text))) return SCORES.openingWord;
-  return coversWeek && UNMISTAKABLE_TIME.test(text) ? SCORES.dayRange : undefined;
+  if (!UNMISTAKABLE_TIME.test(text)) return undefined;
+  if (coversWeek) return SCORES.dayRange;
+  const isShortSign = dayTokens.length === 0 && text.split('\n').length <= MAX_SHORT_SIGN_LINE_COUNT;
+  return isShortSign && tokens.some(spansBusinessDay) ? SCORES.bareRange : undefined;
 }
 
 function scoreAmenities(page: TextPage, featureCount: number): number | undefined {
@@ -79,6 +98,6 @@ export default function extractPlace(page: TextPage): SceneMatch | undefined {
     hours: hours?.text,
     features: features.join(features.some(hasChinese) ? '、' : ', ') || undefined,
   };
-  const isUncertain = hours && (hours.isUncertain || hasFaintHours || hoursScore === undefined);
+  const isUncertain = hours && (hours.isUncertain || hasFaintHours || (hoursScore ?? 0) <= SCORES.bareRange);
   return { items: [{ kind: 'place', fields, uncertainFields: isUncertain ? ['hours'] : [] }], score };
 }

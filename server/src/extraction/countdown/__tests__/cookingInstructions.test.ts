@@ -36,6 +36,7 @@ const PACKETS = [
 const DOUBTFUL_PACKETS = [
   ['a range', 'Boil for 10-12 minutes', 600],
   ['a Chinese range', '沸水冲泡3~5分钟', 180],
+  ['two wattages', 'MICROWAVE\n800W    3 mins\n900W    2½ mins', 180],
   ['two methods', 'Cooking instructions\n\nOven         25 mins\n\nMicrowave    6 mins', 1500],
 ];
 

@@ -28,6 +28,7 @@ const NOTICES = [
   ['a one-time code for a locker', 'Aramex: use OTP 4417 to collect your shipment from Harbour Locker.', '4417', 'Harbour Locker', 'Aramex'],
   ['a conditional mention of collection', 'Reminder: your parcel is waiting at Elm Street Locker. Code 5521. Ignore this if it has been collected.', '5521', 'Elm Street Locker', undefined],
   ['a code beside a promotion', 'Your parcel is at Central Hub. Locker code 8830. Use promo code SAVE20 next time.', '8830', 'Central Hub', undefined],
+  ['a counter', 'Amazon: Your package is ready at Hub Counter - Rite Aid. Show this code: 482 913', '482 913', 'Hub Counter - Rite Aid', 'Amazon'],
   ['a code of letters', 'Your parcel is waiting at Quay Lockers. Pickup code: KXWPRT', 'KXWPRT', 'Quay Lockers', undefined],
 ];
 

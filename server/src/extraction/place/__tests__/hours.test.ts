@@ -23,6 +23,13 @@ const SIGNS = [
   ['lost spaces and misread digits', 'OPENINGHOURS\nMondaytoFriday1lam-1Opm\nSATURDAY9:3oam-5prn', 'Mon–Fri 11:00–22:00; Sat 09:30–17:00'],
   ['a place that never closes', 'OPEN 24 HOURS', 'Mon–Sun 00:00–24:00'],
   ['an exception to daily hours', 'Open daily 10am-5pm\nClosed on Tuesdays', 'Mon 10:00–17:00; Tue closed; Wed–Sun 10:00–17:00'],
+  ['stacked times', 'OPENING HOURS\nMON-FRI\n7AM\n3PM', 'Mon–Fri 07:00–15:00'],
+  ['a meridiem before the time', '营业时间 AM10:00-PM9:30', 'Mon–Sun 10:00–21:30'],
+  ['a sentence', 'We are open between 9am and 5pm', 'Mon–Sun 09:00–17:00'],
+  ['shifts around a slash', '营业时间 11:00-14:00/17:00-21:00', 'Mon–Sun 11:00–14:00, 17:00–21:00'],
+  ['a lost dash between days', 'Hours\nMon Fri 9am-5pm', 'Mon–Fri 09:00–17:00'],
+  ['a day by appointment', 'Opening hours\nSunday by appointment\nMonday 9.00-17.30', 'Mon 09:00–17:30'],
+  ['a blank row', 'Business hours\nTues.  9 AM  to  5 PM\nWed.         to\nThurs.  9 AM  to  7 PM', 'Tue 09:00–17:00; Thu 09:00–19:00'],
   ['an excepted day', 'Open daily except Monday 10am-5pm', 'Tue–Sun 10:00–17:00'],
   ['included holidays', 'Open every day including\nbank holidays\n8am-6pm', 'Mon–Sun 08:00–18:00'],
   ['a slogan above the table', 'OPEN 7 DAYS\nMon-Sat 8-6\nSun 10-4', 'Mon–Sat 08:00–18:00; Sun 10:00–16:00'],
@@ -45,6 +52,7 @@ const SIGNS = [
 // prettier-ignore
 const DOUBTFUL_SIGNS = [
   ['a row whose day was not read', 'Opening hours\nMon    9am-5pm\n       9am-6pm\nWed    9am-5pm', 'Mon 09:00–17:00; Tue 09:00–18:00; Wed 09:00–17:00'],
+  ['a range with no other word', 'Blue Door Bar\n10:00-22:00', 'Mon–Sun 10:00–22:00'],
   ['padded 12-hour times', 'Timings 09:00-06:00', 'Mon–Sun 09:00–18:00'],
   ['two sets of hours for the same days', 'Opening hours\nMuseum 10am-5pm\nShop 11am-4pm', 'Mon–Sun 10:00–17:00'],
 ];
