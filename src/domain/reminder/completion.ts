@@ -9,7 +9,7 @@ import {
   listOccurrenceDates,
 } from './recurrence';
 
-export type Completion = Pick<Reminder, 'done' | 'doneAt' | 'completedThroughDate' | 'completedDates'>;
+type Completion = Pick<Reminder, 'done' | 'doneAt' | 'completedThroughDate' | 'completedDates'>;
 
 export const EMPTY_COMPLETION: Completion = {
   done: false,
@@ -17,10 +17,6 @@ export const EMPTY_COMPLETION: Completion = {
   completedThroughDate: undefined,
   completedDates: undefined,
 };
-
-export function getCompletion({ done, doneAt, completedThroughDate, completedDates }: Reminder): Completion {
-  return { done, doneAt, completedThroughDate, completedDates };
-}
 
 /** Returns the first occurrence after `afterDate` that is not done. An empty `afterDate` precedes every date. */
 export function findPendingOccurrence(reminder: Reminder, afterDate = ''): Occurrence | undefined {

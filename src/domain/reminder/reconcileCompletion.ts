@@ -1,5 +1,5 @@
 import type { Reminder } from '../records';
-import { applySeriesCompletion, EMPTY_COMPLETION, getCompletion } from './completion';
+import { applySeriesCompletion, EMPTY_COMPLETION } from './completion';
 import { isOccurrenceDone } from './occurrence';
 import { isOccurrenceDate } from './recurrence';
 
@@ -17,5 +17,5 @@ export function reconcileCompletion(previous: Reminder, edited: Reminder): Remin
     const completedDates = previous.done ? [previous.date] : [];
     return applySeriesCompletion(edited, { completedDates, doneAt: previous.doneAt });
   }
-  return applySeriesCompletion(edited, getCompletion(previous));
+  return applySeriesCompletion(edited, previous);
 }

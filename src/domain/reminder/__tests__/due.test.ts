@@ -1,7 +1,7 @@
 import { buildReminder } from '../../../../test/buildReminder';
 import { describeInTimeZones, setTimeZone } from '../../../../test/timeZones';
 import { toInstant, toLocalTime } from '../../localDate';
-import { listDueOccurrences } from '../listDueOccurrences';
+import { listDueOccurrences } from '../due';
 
 const MS_PER_MINUTE = 60_000;
 

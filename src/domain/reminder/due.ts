@@ -3,9 +3,11 @@ import {
   compareOccurrences,
   findLatestDueOccurrence,
   getDueInstant,
+  getReminderTime,
   isOccurrenceDone,
   type Occurrence,
 } from './occurrence';
+import { isOccurrenceDate } from './recurrence';
 
 /**
  * Lists the pending occurrences that came due after `since` and no later than `now`, only the latest of each
@@ -20,4 +22,18 @@ export function listDueOccurrences(reminders: readonly Reminder[], since: Date, 
     }
   }
   return occurrences.sort(compareOccurrences);
+}
+
+/** Returns false when, in `reminders`, the reported occurrence has been completed, moved or deleted. */
+export function isStillDue(
+  { reminder: reported, date }: Occurrence,
+  reminders: readonly Reminder[],
+): boolean {
+  const reminder = reminders.find(({ id }) => id === reported.id);
+  return (
+    reminder !== undefined &&
+    isOccurrenceDate(reminder, date) &&
+    getReminderTime(reminder) === getReminderTime(reported) &&
+    !isOccurrenceDone({ reminder, date })
+  );
 }

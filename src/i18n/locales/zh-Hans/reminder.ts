@@ -1,0 +1,30 @@
+export const reminder = {
+  title: '提醒',
+  add: '添加提醒',
+  groups: { today: '今天', upcoming: '即将到来', done: '已完成' },
+  overdue: '已逾期',
+  repeatsUntil: '%{repeat}，至%{date}',
+  markDone: '标为完成',
+  markPending: '标为未完成',
+  deleteSeries: '删除所有重复',
+  markedDone: '已标为完成',
+  markedPending: '已标为未完成',
+  startDate: '开始日期',
+  empty: {
+    title: '还没有提醒',
+    body: '在这里添加一条，或拍下车票、账单、药品标签。',
+  },
+  todo: {
+    title: '待办',
+    emptyTitle: '今天没有待办了',
+  },
+  nextSevenDays: '未来7天',
+  more: { one: '还有1项', other: '还有%{count}项' },
+  due: {
+    now: '时间到了',
+    today: '今天到期',
+    whileAway: '在你离开期间到期',
+    summaryNow: { one: '1条提醒已到期', other: '%{count}条提醒已到期' },
+    summaryWhileAway: { one: '你离开期间有1条提醒到期', other: '你离开期间有%{count}条提醒到期' },
+  },
+};
