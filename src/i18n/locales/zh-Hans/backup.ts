@@ -1,0 +1,65 @@
+export const backup = {
+  title: '备份',
+  heading: '留一份副本',
+  intro: '你的记录只保存在这部手机上。把记录和照片存成一个文件，或迁移到新手机。',
+  onThisPhone: '这部手机上的内容',
+  privacy: '拿到文件的人都能查看其中的内容，请妥善保管。',
+  export: '导出备份',
+  import: '导入备份',
+  empty: { title: '还没有可备份的内容', body: '刚换了手机？先在旧手机上导出备份，再在这里导入。' },
+  missingPhotos: {
+    one: '有 1 张照片已不在这部手机上，因此未包含在备份中。',
+    other: '有 %{count} 张照片已不在这部手机上，因此未包含在备份中。',
+  },
+  contents: {
+    reminders: '提醒',
+    countdowns: '倒计时',
+    countdownTypes: '自定义计时类型',
+    pickups: '取件',
+    places: '地点',
+    photos: '照片',
+  },
+  working: {
+    exporting: '正在生成备份',
+    checking: '正在检查备份',
+    importing: '正在导入',
+    body: '完成前请不要关闭 Snapdue。',
+  },
+  preview: {
+    title: '可以导入',
+    body: '备份于 %{date}。这部手机上的内容不会被替换或删除。',
+    willAdd: '将添加',
+    confirm: '添加到这部手机',
+    existing: {
+      one: '有 1 项已在这部手机上，将保持不变。',
+      other: '有 %{count} 项已在这部手机上，将保持不变。',
+    },
+  },
+  endedTimers: {
+    one: '最多同时运行 %{limit} 个计时器，因此有 1 个以“已结束”状态添加。',
+    other: '最多同时运行 %{limit} 个计时器，因此有 %{count} 个以“已结束”状态添加。',
+  },
+  nothingNew: { title: '没有新内容', body: '这份备份中的内容都已在这部手机上。' },
+  imported: { title: '备份已导入', body: '以下内容已添加到这部手机。', added: '已添加' },
+  notSaved: {
+    title: '已导入，但尚未保存',
+    body: '请保留备份文件。如果 Snapdue 在保存前关闭，这些内容将会丢失。',
+  },
+  chooseFile: '选择文件',
+  failures: {
+    notBackup: {
+      title: '这不是 Snapdue 备份',
+      body: '请选择名称以“Snapdue-backup”开头的 zip 文件。未做任何更改。',
+    },
+    damaged: { title: '这份备份已损坏', body: '文件可能没有复制完整，请重新复制或导出。未做任何更改。' },
+    tooLarge: { title: '文件太大', body: '内容超出了 Snapdue 可导入的范围，备份最大为 2 GB。未做任何更改。' },
+    newerVersion: { title: '请先更新 Snapdue', body: '这份备份由更新版本的应用生成。未做任何更改。' },
+    readFailed: { title: '无法打开这个文件', body: '请确认文件已下载，且手机有可用空间。未做任何更改。' },
+    importFailed: { title: '无法导入备份', body: '手机空间可能不足，请清理后重试。未做任何更改。' },
+    exportFailed: { title: '无法生成备份', body: '手机空间可能不足，请清理后重试。' },
+    exportTooLarge: {
+      title: '内容太多，无法备份',
+      body: '备份最大为 2 GB。请删除一些带照片的旧记录后重试。',
+    },
+  },
+};
