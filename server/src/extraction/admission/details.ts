@@ -1,13 +1,14 @@
 import type { TextPage } from '../../ocr/TextLine';
 import { isProse } from '../text/formatText';
 import { isName, tidyName } from '../text/headings';
-import { hasKeyword, splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
+import { hasKeyword } from '../text/keywords';
 import { findLabelledValue } from '../text/labelledValues';
 import { getPageText } from '../text/layout';
 import { VENUE_KEYWORDS } from './keywords';
 
-const SEAT_LABELS = splitKeywords('seat, seats, seat no, seat number, berth, 座位, 座位号, 座号');
-const VENUE_LABELS = splitKeywords('venue, location, 地点, 场馆');
+const SEAT_LABELS = parseKeywordList('seat, seats, seat no, seat number, berth, 座位, 座位号, 座号');
+const VENUE_LABELS = parseKeywordList('venue, location, 地点, 场馆');
 // "B32", "14A", "7"
 const SHORT_CODE = /^(?:[A-Z]{0,2} ?\d{1,3}[A-Z]?|[A-Z]{1,2})(?![A-Za-z\d:/.])/;
 // "05车12A号", "5排10座"

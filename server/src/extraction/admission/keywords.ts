@@ -1,5 +1,5 @@
 import { defineLabels } from '../text/assignLabels';
-import { splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
 
 const ISSUE_LABELS = `
   issued, issue date, date of issue, issued on, booked, booked on, booking date, date of booking, order date,
@@ -38,11 +38,11 @@ export const TIME_LABELS = defineLabels(
 );
 
 /** Print that marks a record of something that has already happened. */
-export const RECORD_KEYWORDS = splitKeywords(`
-  receipt, subtotal, change due, cashier, delivered, verification code, transaction, 小票, 收银, 找零, 已签收, 验证码
+export const RECORD_KEYWORDS = parseKeywordList(`
+  receipt, invoice, total, subtotal, change due, cashier, delivered, verification code, transaction, 小票, 收银, 找零, 已签收, 验证码
 `);
 
-export const EVENT_KEYWORDS = splitKeywords(`
+export const EVENT_KEYWORDS = parseKeywordList(`
   ticket, tickets, admit one, admission, doors, gates open, row, seat, seats, section, sec, stalls, balcony, concert,
   tour, live, presents, festival, theatre, theater, cinema, cinemas, screen, auditorium, showtime, imax, arena,
   stadium, venue, kick off, matinee, performance, event, exhibition, museum, box office, ticketmaster, eventbrite,
@@ -50,11 +50,11 @@ export const EVENT_KEYWORDS = splitKeywords(`
   座位, 票价, 展览, 博物, 参观, 副券
 `);
 
-export const EVENT_TITLE_LABELS = splitKeywords(
+export const EVENT_TITLE_LABELS = parseKeywordList(
   'event name, film, movie, 影片名称, 影片, 片名, 演出名称, 项目名称, 活动名称, 剧目',
 );
 
-export const VENUE_KEYWORDS = splitKeywords(`
+export const VENUE_KEYWORDS = parseKeywordList(`
   theatre, theater, cinema, cinemas, cineworld, odeon, vue, amc, regal, hoyts, arena, stadium, hall, centre, center,
   garden, academy, museum, gallery, opera house, clinic, hospital, surgery, practice, dental, dentistry, medical,
   opticians, salon, spa, studio, vets, veterinary, restaurant, 影院, 影城, 剧院, 剧场, 体育馆, 体育场, 音乐厅, 中心, 博物馆,
@@ -62,17 +62,17 @@ export const VENUE_KEYWORDS = splitKeywords(`
 `);
 
 /** Lines with these words are not the name of an event. */
-export const TICKET_BOILERPLATE = splitKeywords(`
+export const TICKET_BOILERPLATE = parseKeywordList(`
   ticket, tickets, admit one, admission, doors, row, seat, seats, section, sec, gate, screen, price, order, booking,
   date, time, adult, scan, presents, ticketmaster, eventbrite, venue, 票, 号厅, 扫码, 入场, 订单, 座, 时间, 日期, 国语, 英语,
   副券, 影厅
 `);
 
-export const APPOINTMENT_KEYWORDS = splitKeywords(`
+export const APPOINTMENT_KEYWORDS = parseKeywordList(`
   appointment, appt, next visit, booked in, check up, consultation, reservation, table for, interview, is scheduled,
   预约, 就诊, 复诊, 回诊, 挂号, 看诊, 面试, 体检, 接种
 `);
 
-export const APPOINTMENT_CONTEXT_KEYWORDS = splitKeywords(`
+export const APPOINTMENT_CONTEXT_KEYWORDS = parseKeywordList(`
   dr, doctor, patient, dentist, hygienist, stylist, reschedule, cancel, unable to keep, confirm, 医生, 医师, 科室, 门诊, 患者
 `);

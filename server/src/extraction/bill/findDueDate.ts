@@ -4,7 +4,7 @@ import { readDates } from '../dates/readPage';
 import type { DateExpectation } from '../dates/resolveDate';
 import type { CaptureContext } from '../Scene';
 import { filterByRole, isLabelDistant } from '../text/assignLabels';
-import { getPageText } from '../text/layout';
+import { getPageText, joinPhrases } from '../text/layout';
 import { DATE_LABELS } from './keywords';
 
 export interface DueDate {
@@ -44,7 +44,7 @@ export function findDueDate(page: TextPage, context: CaptureContext): DueDate | 
     };
   }
 
-  const pageText = getPageText(page);
+  const pageText = getPageText(joinPhrases(page));
   const termDays = PAYMENT_TERMS.exec(pageText)?.slice(1).find(Boolean);
   const termStart = issued ?? dates.find(({ role, certainty }) => !role && certainty === 'certain');
   if (termStart && termDays) {

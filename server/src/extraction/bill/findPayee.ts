@@ -7,6 +7,8 @@ import { BILL_BOILERPLATE, COMPANY_KEYWORDS, PAYEE_LABELS, RECIPIENT_LABELS } fr
 
 // "【国家电网】", the sender of a Chinese text message
 const MESSAGE_SENDER = /^[【[]([^】\]\n]{2,16})[】\]]/m;
+// The end of "Northern Water Bill"
+const DOCUMENT_NAME = / (?:tax )?(?:invoice|bill|statement)$/i;
 /** The letterhead, as a fraction of the height from the first line to the last. */
 const LETTERHEAD_HEIGHT = 0.25;
 
@@ -26,7 +28,8 @@ function listLetterheadNames(page: TextPage): TextLine[] {
   const lines = page.lines.filter(
     (line) => line.box.top <= maxTop && !recipientLines.includes(line) && !/^\d|:/.test(line.text),
   );
-  return listHeadings({ ...page, lines }, BILL_BOILERPLATE);
+  const names = lines.map((line) => ({ ...line, text: line.text.replace(DOCUMENT_NAME, '') }));
+  return listHeadings({ ...page, lines: names }, BILL_BOILERPLATE);
 }
 
 export function findPayee(page: TextPage): string | undefined {

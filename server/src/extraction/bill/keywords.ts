@@ -1,7 +1,7 @@
 import { defineLabels } from '../text/assignLabels';
-import { splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
 
-export const BILL_KEYWORDS = splitKeywords(`
+export const BILL_KEYWORDS = parseKeywordList(`
   invoice, bill, billing, statement, amount due, balance, total due, payment, account number, account no, remit, payable,
   subtotal, charges, kwh, direct debit, autopay, council tax, premium, rent, tuition, penalty, fine, bpay,
   账单, 缴费, 交费, 缴款, 应缴, 应付, 应还, 还款, 电费, 水费, 燃气, 物业, 话费, 户号, 金额, 违约金, 滞纳金, 付款
@@ -37,19 +37,21 @@ export const AMOUNT_LABELS = defineLabels({
 export const PAID_STATUS =
   /^(?:status:? ?)?(?:paid|paid in full|paid with thanks|已支付|已付款|已缴费|已缴清|已结清|(?:缴费|支付|还款)成功)[.!]?$/im;
 
-export const PAYEE_LABELS = splitKeywords(
+export const PAYEE_LABELS = parseKeywordList(
   'payable to, pay to, remit to, payee, biller, 收款单位, 收费单位, 缴费单位, 收款方',
 );
 
-export const COMPANY_KEYWORDS = splitKeywords(`
+export const COMPANY_KEYWORDS = parseKeywordList(`
   ltd, limited, inc, llc, plc, pty, corp, company, energy, electric, power, gas, water, utilities, telecom, mobile, wireless,
   broadband, bank, insurance, council, 公司, 电网, 电力, 供电, 水务, 自来水, 燃气集团, 银行, 移动, 联通, 电信
 `);
 
 /** Lines with these words are not the payee's name. */
-export const BILL_BOILERPLATE = splitKeywords(`
+export const BILL_BOILERPLATE = parseKeywordList(`
   invoice, bill, billed, statement, account, total, amount, balance, due, date, payment, logo, page, from, to, description,
-  qty, summary, charges, usage, customer, dear, hello, notice, terms, bank details, name of bank, 账单, 通知, 缴费, 金额, 户名, 地址
+  your, tax, qty, summary, charges, usage, customer, dear, hello, notice, terms, bank details, name of bank, 账单, 通知, 缴费, 金额, 户名, 地址
 `);
 
-export const RECIPIENT_LABELS = splitKeywords('bill to, billed to, ship to, sold to, invoice to, customer');
+export const RECIPIENT_LABELS = parseKeywordList(
+  'bill to, billed to, ship to, sold to, invoice to, customer',
+);

@@ -1,16 +1,17 @@
+/** JNR, FBY, MCH, JLY and DMR are printed on British rail tickets. */
 const MONTH_NAMES = [
-  'jan(?:uary)?',
-  'feb(?:ruary)?',
-  'mar(?:ch)?',
+  'jan(?:uary)?|jnr',
+  'feb(?:ruary)?|fby',
+  'mar(?:ch)?|mch',
   'apr(?:il)?',
   'may',
   'jun(?:e)?',
-  'jul(?:y)?',
+  'jul(?:y)?|jly',
   'aug(?:ust)?',
   'sep(?:t(?:ember)?)?',
   'oct(?:ober)?',
   'nov(?:ember)?',
-  'dec(?:ember)?',
+  'dec(?:ember)?|dmr',
 ];
 
 /** The bilingual month codes of Canadian food labels. */

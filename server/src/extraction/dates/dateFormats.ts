@@ -30,9 +30,9 @@ const NOISY_SEPARATOR = '(?: ?[/.,:·-] ?| )';
 // A slash is misread as 1 or 7.
 const DAMAGED_SEPARATOR = '[/.17 -]?';
 
-const MONTH = `(${MONTH_PATTERN})(?![a-z])`;
+const MONTH = `(${MONTH_PATTERN})(?:(?![a-z])|(?=at\\d))`;
 const WORD_START =
-  '(?:(?<![a-z])|(?<=by|exp|bb|bbe|mfg|mfd|date|before|end|due|on|day|tue|wed|thu|fri|sat|sun))';
+  '(?:(?<![a-z])|(?<=by|exp|bb|bbe|mfg|mfd|date|before|end|due|on|to|day|tue|wed|thu|fri|sat|sun))';
 const DAY = `${NUMBER}(?: ?(?:st|nd|rd|th))?`;
 const GAP = "[ /.,'-]{0,3}";
 
@@ -99,7 +99,9 @@ export const DATE_FORMATS: DateFormat[] = [
   ),
   // "20270315", "2027.0315"
   defineFormat(`${START}(20\\d{2})[/. -]?${PAIR}[/. -]?${PAIR}${END}`, ['ymd'], 'probable'),
-  // "15032027", "1503/2027"
+  // "15032027"
+  defineFormat(`${START}${PAIR}${PAIR}(20\\d{2})${END}`, ['dmy', 'mdy'], 'probable'),
+  // "1503/2027"
   defineFormat(`${START}${PAIR}[/. -]?${PAIR}[/. -]?(20\\d{2})${END}`, ['dmy', 'mdy'], 'possible'),
   // "0371572027"
   defineFormat(
@@ -121,8 +123,8 @@ export const DATE_FORMATS: DateFormat[] = [
   defineFormat(`${START}${NO_CURRENCY}(20\\d{2})${SEPARATOR}${NUMBER}${PARTIAL_END}`, ['ym'], 'probable'),
   // "15 03 27"
   defineFormat(`${START}${PAIR}[ .,/-]${PAIR}[ .,/-]${PAIR}${END}`, ['dmy', 'mdy', 'ymd'], 'probable'),
-  // "03 2027", "032027"
-  defineFormat(`${START}${PAIR}[ ,17]?(20[2-4]\\d)${END}`, ['my'], 'possible'),
+  // "03 2027", "0372027"
+  defineFormat(`${START}${PAIR}[ ,17]?(20[2-4]\\d)${END}`, ['my'], 'possible', true),
   // "202703"
   defineFormat(`${START}(20[2-4]\\d) ?${PAIR}${END}`, ['ym'], 'possible'),
   // "150327"
@@ -134,6 +136,10 @@ export const DATE_FORMATS: DateFormat[] = [
     'possible',
     true,
   ),
+  // "03/15/202", cut off by the curve of a lid
+  defineFormat(`${START}${PAIR}[/.-]${PAIR}[/.-]2(?:0\\d)?(?!\\d)`, ['dm', 'md'], 'probable', true),
+  // "03.15" in the dairy stamp "03.15 A 09:11"
+  defineFormat(`${START}${PAIR}\\.${PAIR}(?=[ a-z]{0,4}${CLOCK_TIME})`, ['dm', 'md'], 'probable'),
   // "03/27", "03-15"
   defineFormat(
     `${START}${PAIR}[/-]${PAIR}(?:${PARTIAL_END}|(?=${CLOCK_TIME}))`,

@@ -1,4 +1,5 @@
-import { hasKeyword, splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
+import { hasKeyword } from '../text/keywords';
 import type { DateMatch } from './findDates';
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
@@ -8,13 +9,13 @@ const YEAR_FIRST_REGIONS = ['CN', 'TW', 'JP', 'KR', 'HU', 'LT', 'MN'];
 /** Regions where several orders are in everyday use. */
 const MIXED_ORDER_REGIONS = ['CA'];
 
-const PRINTED_FORMATS: [DateOrder, string[]][] = [
-  ['ymd', splitKeywords('yy/mm/dd, yyyy/mm/dd, 年/月/日')],
-  ['mdy', splitKeywords('mm/dd/yy, mm/dd/yyyy, month/day/year, 月/日/年')],
-  ['dmy', splitKeywords('dd/mm/yy, dd/mm/yyyy, day/month/year, 日/月/年')],
+const PRINTED_FORMATS: [DateOrder, readonly string[]][] = [
+  ['ymd', parseKeywordList('yy/mm/dd, yyyy/mm/dd, 年/月/日')],
+  ['mdy', parseKeywordList('mm/dd/yy, mm/dd/yyyy, month/day/year, 月/日/年')],
+  ['dmy', parseKeywordList('dd/mm/yy, dd/mm/yyyy, day/month/year, 日/月/年')],
 ];
 /** Terms that only the documents of day-first countries print. */
-const DAY_FIRST_TERMS = splitKeywords('sort code, vat reg, abn, bpay, gstin, fssai, nhs, national rail');
+const DAY_FIRST_TERMS = parseKeywordList('sort code, vat reg, abn, bpay, gstin, fssai, nhs, national rail');
 
 function getLocaleOrder(locale: string): DateOrder | undefined {
   const region = /-([a-z]{2})(?:-|$)/i.exec(locale)?.[1]?.toUpperCase();

@@ -16,7 +16,8 @@ const DAY_PART = `(?:(?<dayPart>上午|早上|凌晨|早|${AFTERNOON_WORDS}) ?)`
 const START = '(?<![\\d$£€¥₹]|\\d[:.,])';
 const HOUR = '(?<hour>\\d{1,2})';
 const MINUTE = '(?<minute>[0-5]\\d)';
-const MERIDIEM = ' ?(?<meridiem>[ap])\\.? ?m(?![a-z])\\.?';
+// A word may follow only where the spaces are lost on both sides: "7:00PMSHOW", not "7:00 Amsterdam".
+const MERIDIEM = ' ?(?<meridiem>[ap])\\.? ?m(?:(?![a-z])|(?<=:\\d\\d[ap]m))\\.?';
 // US airlines and railways print "1045A".
 const SHORT_MERIDIEM = '(?<meridiem>[ap])(?![a-z\\d])';
 // The "-4:00 pm" of "2:00-4:00 pm"
@@ -47,7 +48,7 @@ const TIME_FORMATS = [
   defineFormat(`${START}(?<![a-z])${HOUR}${MINUTE}${SHORT_MERIDIEM}`, 'probable'),
   // "1530", "15.30"
   defineFormat(
-    `${START}(?<![a-z/-])(?<hour>\\d{2}|\\d(?=\\.))\\.?${MINUTE}(?![\\da-z/-]|\\.\\d)`,
+    `${START}(?:(?<![a-z/-])|(?<=[a-z]{4}))(?<hour>\\d{2}|\\d(?=\\.))\\.?${MINUTE}(?![\\da-z/-]|\\.\\d)`,
     'possible',
   ),
 ];

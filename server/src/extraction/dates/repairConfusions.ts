@@ -14,16 +14,27 @@ const DIGIT_BY_LETTER: Record<string, string> = {
   B: '8',
 };
 
-const MISREAD_MONTHS: [RegExp, string][] = [
-  [/[0DQ]CT(?![a-z])|0ct/g, 'OCT'],
-  [/N[0DQ]V|N[O0]U(?![A-Z])|N0v/g, 'NOV'],
-  [/5EP/g, 'SEP'],
-  [/FE8/g, 'FEB'],
-  [/[0O]EC(?![A-Z])/g, 'DEC'],
-  [/(?<![A-Za-z])J[Uu][1I](?![A-Za-z])/g, 'JUL'],
-  [/AU6|4UG/g, 'AUG'],
-  [/(?<![A-Z])[HN]AR(?=[ ./-]?\d)/g, 'MAR'],
-];
+/** What OCR makes of dot-matrix month names. Misreadings that spell a word (WAY, FEE, DEL) are left out. */
+const MISREAD_MONTHS = Object.entries({
+  JAN: 'J[4R]N|JA[HM]|[I1]AN',
+  FEB: 'FE8|[EP]EB|FFB',
+  MAR: '[HN]AR|M[4R]R|MA[BK]',
+  APR: '[4R]PR|AFR|AP[BK]',
+  MAY: '[HN]AY|M[4R]Y|MAV',
+  JUN: 'JU[HM]|J[V0]N|[I1]UN',
+  JUL: 'J[Uu][1I]|J[V0]L|[I1]UL',
+  AUG: 'AU[6C]|4UG',
+  SEP: '5EP|SEF|SFP',
+  OCT: '[0DQU]CT|0ct|[O0]C[I17]|[O0]GT',
+  NOV: 'N[0DQ][Vv]|N[O0][UY]|[HM][O0]V',
+  DEC: '[0O]EC|DFC',
+}).map(([name, misreadings]) => ({
+  name,
+  pattern: new RegExp(
+    `(?<![A-Za-z])(?:${misreadings})(?=[ ./-]?\\d)|(?<=\\d[ ./-]?)(?:${misreadings})(?![A-Z])|(?<=BY|EXP)(?:${misreadings})`,
+    'g',
+  ),
+}));
 
 const ROUND_OR_THIN = '[OoIl|!]';
 const MISREAD_DIGITS = [
@@ -41,7 +52,11 @@ const MISREAD_DIGITS = [
 
 /** Repairs letter and digit confusions in dates and times. The length is kept, so indices stay valid. */
 export function repairConfusions(text: string): string {
-  const withMonths = MISREAD_MONTHS.reduce((result, [pattern, name]) => result.replace(pattern, name), text);
+  if (!/\d/.test(text)) return text;
+  const withMonths = MISREAD_MONTHS.reduce(
+    (result, { pattern, name }) => result.replace(pattern, name),
+    text,
+  );
   return MISREAD_DIGITS.reduce(
     (result, pattern) =>
       result.replace(pattern, (letters) => [...letters].map((letter) => DIGIT_BY_LETTER[letter]).join('')),

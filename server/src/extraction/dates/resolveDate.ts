@@ -37,16 +37,21 @@ const EXPECTED_FIELD_ORDERS: Record<DateOrder, FieldOrder[]> = {
 };
 /** A date without a year that is at most this far in the past is overdue, not next year's. */
 const MAX_OVERDUE_DAYS = 60;
+const MAX_RECENT_DAYS = 14;
 /** No scene expects a date this far from the capture, so such a reading is a code or a misread. */
 const MAX_DISTANCE_DAYS = 15 * 365;
 
-function inferYear({ month, day }: DateReading, captureDate: Date, minDays: number): number | undefined {
-  const earliestOffset = Math.min(minDays, -MAX_OVERDUE_DAYS);
+function inferYear(
+  { month, day }: DateReading,
+  captureDate: Date,
+  { maxDays }: DateExpectation,
+): number | undefined {
+  // The range of one year ends at maxDays for a date that is expected in the past.
+  const earliestOffset = Math.min(-MAX_OVERDUE_DAYS, maxDays - 365);
   return [-1, 0, 1]
     .map((yearOffset) => captureDate.getFullYear() + yearOffset)
     .filter((year) => isExists(year, month - 1, day))
-    .filter((year) => differenceInCalendarDays(new Date(year, month - 1, day), captureDate) >= earliestOffset)
-    .at(0);
+    .find((year) => differenceInCalendarDays(new Date(year, month - 1, day), captureDate) >= earliestOffset);
 }
 
 function isExpectedOrder(
@@ -74,7 +79,10 @@ function compareCandidates(first: Candidate, second: Candidate): number {
 function isRival(candidate: Candidate, best: Candidate, match: DateMatch): boolean {
   if (candidate.dayOffset === best.dayOffset || candidate.contradictsWeekday) return false;
   if (candidate.isExpectedOrder) return candidate.isPlausible || !best.isExpectedOrder;
-  return candidate.isPlausible && !best.isExpectedOrder && match.weekday === undefined;
+  const isUpcomingAlternative = best.dayOffset < -MAX_RECENT_DAYS && candidate.dayOffset > MAX_RECENT_DAYS;
+  return (
+    candidate.isPlausible && (!best.isExpectedOrder || isUpcomingAlternative) && match.weekday === undefined
+  );
 }
 
 /** Chooses among the readings of `match`, and infers a missing year from `capturedAt`. */
@@ -87,7 +95,7 @@ export function resolveDate(
   const [best, ...others] = match.readings
     .filter(({ order }) => order.includes('d') || expectation.monthOnly !== 'rejected')
     .flatMap((reading): Candidate[] => {
-      const year = reading.year ?? inferYear(reading, captureDate, expectation.minDays);
+      const year = reading.year ?? inferYear(reading, captureDate, expectation);
       if (year === undefined) return [];
       const date = new Date(year, reading.month - 1, reading.day);
       const dayOffset = differenceInCalendarDays(date, captureDate);

@@ -4,26 +4,18 @@ import { MEDICINE_KEYWORDS } from '../medicine/keywords';
 import { countKeywords, hasKeyword } from '../text/keywords';
 import { NON_PERISHABLE_KEYWORDS } from './keywords';
 
-/** Words that are as common on medicines: "sodium", "eye cream", "take with water". */
-const SHARED_WORD_WEIGHT = 0.5;
-// "EXP 03/2027", "EXP.MAR.27": food is rarely dated with this word and without a day.
-const MONTH_ONLY_EXPIRY =
-  /exp[a-z. :]{0,11}(?:\d{1,2}[/ .-]20\d\d|\d\d\/\d\d|20\d\d[/.-]\d\d|(?<=[a-z]{3}[ .-]?)20\d\d)(?![/.-]?\d)/i;
+export type PackageClass = 'food' | 'medicine' | 'nonPerishable' | 'unknown';
 
-export interface PackageClass {
-  category: 'food' | 'medicine' | 'nonPerishable';
-  hasVocabulary: boolean;
-}
+/** Food names are common on medicines too: "eye cream", "take with water". */
+const FOOD_NAME_WEIGHT = 0.5;
 
-/** Tells from a page's vocabulary what it is that expires. Food is the default. */
+/** Tells from a page's vocabulary what it is that expires. */
 export function classifyPackage(pageText: string): PackageClass {
   const foodEvidence =
-    countKeywords(pageText, PACKAGING_KEYWORDS) + countKeywords(pageText, FOOD_NAMES) * SHARED_WORD_WEIGHT;
+    countKeywords(pageText, PACKAGING_KEYWORDS) + countKeywords(pageText, FOOD_NAMES) * FOOD_NAME_WEIGHT;
   const medicineEvidence = countKeywords(pageText, MEDICINE_KEYWORDS) + Number(DRUG_NAME.test(pageText));
-  if (hasKeyword(pageText, NON_PERISHABLE_KEYWORDS) && Math.max(foodEvidence, medicineEvidence) < 2) {
-    return { category: 'nonPerishable', hasVocabulary: true };
-  }
-  const hasVocabulary = foodEvidence + medicineEvidence > 0;
-  const isMedicine = hasVocabulary ? medicineEvidence >= foodEvidence : MONTH_ONLY_EXPIRY.test(pageText);
-  return { category: isMedicine ? 'medicine' : 'food', hasVocabulary };
+  const evidence = Math.max(foodEvidence, medicineEvidence);
+  if (evidence < 2 && hasKeyword(pageText, NON_PERISHABLE_KEYWORDS)) return 'nonPerishable';
+  if (evidence === 0) return 'unknown';
+  return medicineEvidence >= foodEvidence ? 'medicine' : 'food';
 }

@@ -1,4 +1,4 @@
-import { endOfMonth, parseISO } from 'date-fns';
+import { endOfMonth, parseISO, type Duration } from 'date-fns';
 import type { TextPage } from '../../ocr/TextLine';
 import { addToDate, formatLocalDate, getDaysAfterCapture } from '../dates/localDates';
 import { readDates, type PageDate } from '../dates/readPage';
@@ -6,7 +6,8 @@ import type { DateExpectation } from '../dates/resolveDate';
 import type { CaptureContext } from '../Scene';
 import { filterByRole, isLabelDistant, type Labelling } from '../text/assignLabels';
 import { findKeywords } from '../text/keywords';
-import { getPageText } from '../text/layout';
+import { getPageText, joinPhrases } from '../text/layout';
+import type { PackageClass } from './classifyPackage';
 import { findShelfLives } from './findShelfLife';
 import { EXPIRY_LABELS } from './keywords';
 
@@ -26,13 +27,31 @@ export interface Expiry {
 const EXPIRY_KINDS: ExpiryKind[] = ['useBy', 'expires', 'bestBefore', 'sellBy'];
 /** What is left of a damaged "best before" label; also everyday words, so they need a date right after them. */
 const LABEL_FRAGMENTS = ['best', 'before'];
+const MONTH_END_LABELS = ['best before end', 'bbe', 'b.b.e'];
 const MAX_SHELF_DAYS = 6 * 365;
+const MAX_EXPIRED_DAYS = 180;
+const MAX_UNFLAGGED_EXPIRED_DAYS = 14;
+/** A production date without a day is read as its month's last day, which may be after the capture. */
+const MAX_PRODUCTION_LEAD_DAYS = 31;
+/** Lower-case words, weekdays and 12-hour times occur in posters and messages, and not in inkjet stamps. */
+const WRITTEN_DATE = /[A-Za-z][a-z]{3}|\d ?[ap]m\b|\d ?[AP]M\b|DAY\b|[周週]|星期|[上下]午|\p{Script=Han}{4}/u;
 
-function getExpectation({ role, keyword }: Labelling<Role>, prefersMonthOnly: boolean): DateExpectation {
-  const isMonthEnd = prefersMonthOnly || keyword === 'best before end' || keyword === 'bbe';
+function getExpectation(
+  { role, keyword }: Labelling<Role>,
+  packageClass: PackageClass,
+  hasShelfLife: boolean,
+): DateExpectation {
+  const isMonthEnd =
+    packageClass === 'medicine' ||
+    (packageClass === 'unknown' && role === 'expires') ||
+    MONTH_END_LABELS.includes(keyword ?? '');
   const monthOnly = isMonthEnd ? 'preferred' : 'accepted';
-  if (role === 'produced') return { minDays: -MAX_SHELF_DAYS, maxDays: 31, monthOnly };
-  return { minDays: role ? -180 : -MAX_SHELF_DAYS / 6, maxDays: MAX_SHELF_DAYS, monthOnly };
+  if (role === 'produced' && hasShelfLife)
+    return { minDays: -MAX_SHELF_DAYS, maxDays: MAX_PRODUCTION_LEAD_DAYS, monthOnly };
+  // Beside a shelf life, an unlabelled stamp is usually the production date.
+  const unlabelledMinDays = hasShelfLife ? -MAX_SHELF_DAYS : 0;
+  const labelledMinDays = role === 'produced' ? -MAX_SHELF_DAYS : -MAX_EXPIRED_DAYS;
+  return { minDays: role ? labelledMinDays : unlabelledMinDays, maxDays: MAX_SHELF_DAYS, monthOnly };
 }
 
 function getLatest(dates: PageDate<Role>[]): PageDate<Role> | undefined {
@@ -63,16 +82,19 @@ function findLabelledExpiry(dates: PageDate<Role>[], context: CaptureContext): E
     hasDay,
     kind: labelled.kind,
     source: 'label',
-    isUncertain: later !== undefined || labelled.isUncertain || isLabelDistant(labelled),
+    isUncertain:
+      later !== undefined ||
+      labelled.isUncertain ||
+      isLabelDistant(labelled) ||
+      getDaysAfterCapture(date, context) < -MAX_UNFLAGGED_EXPIRED_DAYS,
   };
 }
 
 function findComputedExpiry(
-  page: TextPage,
+  [shelfLife, ...otherShelfLives]: Duration[],
   dates: PageDate<Role>[],
   context: CaptureContext,
 ): Expiry | undefined {
-  const [shelfLife, ...otherShelfLives] = findShelfLives(page);
   const produced =
     filterByRole(dates, 'produced')[0] ??
     dates.find(
@@ -95,19 +117,20 @@ function findStampedExpiry(
   dates: PageDate<Role>[],
   context: CaptureContext,
 ): Expiry | undefined {
-  const stamps = dates.filter(
-    ({ role, date, isPlausible, hasYear, hasDay, certainty }) =>
-      role !== 'ignored' &&
-      (role === 'produced' ? getDaysAfterCapture(date, context) > 31 : isPlausible) &&
-      getDaysAfterCapture(date, context) > 0 &&
-      (certainty === 'certain' || hasYear || !hasDay),
-  );
-  const stamp = getLatest(stamps.filter(({ certainty }) => certainty === 'certain')) ?? getLatest(stamps);
-  if (!stamp) return undefined;
   const printedRoles = findKeywords(pageText, EXPIRY_LABELS.keywords)
     .filter(({ keyword }) => !LABEL_FRAGMENTS.includes(keyword))
     .map(({ keyword }) => EXPIRY_LABELS.roleByKeyword.get(keyword));
   const kind = EXPIRY_KINDS.find((expiryKind) => printedRoles.includes(expiryKind));
+  const stamps = dates.filter(
+    ({ role, date, isPlausible, hasYear, certainty, line }) =>
+      role !== 'ignored' &&
+      (kind !== undefined || !WRITTEN_DATE.test(line.text)) &&
+      (role === 'produced' ? getDaysAfterCapture(date, context) > MAX_PRODUCTION_LEAD_DAYS : isPlausible) &&
+      getDaysAfterCapture(date, context) > 0 &&
+      (certainty === 'certain' || hasYear || /\d:\d/.test(line.text)),
+  );
+  const stamp = getLatest(stamps.filter(({ certainty }) => certainty === 'certain')) ?? getLatest(stamps);
+  if (!stamp) return undefined;
   return {
     date: stamp.date,
     hasDay: stamp.hasDay,
@@ -121,12 +144,15 @@ function findStampedExpiry(
 export function findExpiry(
   page: TextPage,
   context: CaptureContext,
-  { prefersMonthOnly }: { prefersMonthOnly: boolean },
+  packageClass: PackageClass,
 ): Expiry | undefined {
-  const dates = readDates(page, context, EXPIRY_LABELS, (label) => getExpectation(label, prefersMonthOnly));
+  const shelfLives = findShelfLives(joinPhrases(page));
+  const dates = readDates(page, context, EXPIRY_LABELS, (label) =>
+    getExpectation(label, packageClass, shelfLives.length > 0),
+  );
   if (dates.length === 0) return undefined;
   const labelled = findLabelledExpiry(dates, context);
-  const computed = findComputedExpiry(page, dates, context);
+  const computed = findComputedExpiry(shelfLives, dates, context);
   // In "保质期 12个月 / 20270110" the label belongs to the period, and the stamp is the production date.
   const isProductionStamp =
     labelled &&

@@ -5,7 +5,7 @@ import { CHINESE_NUMBER_PATTERN, parseChineseNumber } from '../dates/parseChines
 import { repairConfusions } from '../dates/repairConfusions';
 import { hasKeyword } from '../text/keywords';
 import { findLabelledValues } from '../text/labelledValues';
-import { AFTER_OPENING_KEYWORDS, SHELF_LIFE_LABELS } from './keywords';
+import { AFTER_OPENING_KEYWORDS, SHELF_DAYS_LABELS, SHELF_LIFE_LABELS } from './keywords';
 
 const UNITS: [RegExp, keyof Duration][] = [
   [/^(?:day|天|日)/i, 'days'],
@@ -35,6 +35,8 @@ export function parsePeriod(text: string): Duration | undefined {
 
 /** Lists the printed shelf lives; a packet may state one for each storage temperature. */
 export function findShelfLives(page: TextPage): Duration[] {
+  const dayCounts = findLabelledValues(page, SHELF_DAYS_LABELS, (text) => /^\W*(\d{1,3})$/.exec(text)?.[1]);
+  if (dayCounts.length > 0) return dayCounts.map(({ value }) => ({ days: Number(value) }));
   return findLabelledValues(page, SHELF_LIFE_LABELS, (text) => {
     const [clause = ''] = text.split(/[。;]|\. /);
     return hasKeyword(clause, AFTER_OPENING_KEYWORDS) ? undefined : parsePeriod(clause);

@@ -2,15 +2,16 @@ import type { TextPage } from '../../ocr/TextLine';
 import { findLabelledName } from '../admission/details';
 import { EXPIRY_LABELS } from '../expiry/keywords';
 import { listHeadings, tidyName } from '../text/headings';
-import { hasKeyword, splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
+import { hasKeyword } from '../text/keywords';
 import { joinWrappedLines } from '../text/layout';
 import { FOOD_NAMES, PACKAGING_KEYWORDS } from './keywords';
 
-const NAME_LABELS = splitKeywords('product name, 产品名称, 食品名称, 商品名称, 品名');
+const NAME_LABELS = parseKeywordList('product name, 产品名称, 食品名称, 商品名称, 品名');
 const SMALL_PRINT_KEYWORDS = [
   ...PACKAGING_KEYWORDS.filter((keyword) => !['organic', 'fat', '口味'].includes(keyword)),
   ...EXPIRY_LABELS.keywords,
-  ...splitKeywords('contains, may contain, store, distributed, see, 公司, 地址'),
+  ...parseKeywordList('contains, may contain, store, distributed, see, 公司, 地址'),
 ];
 // "500g" and what follows it
 const QUANTITY = / ?\d[\d.]* ?(?:k?g|ml|l|oz|lb|克|毫升)(?![a-z]).*/i;

@@ -1,6 +1,6 @@
-import { splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
 
-export const FOOD_NAMES = splitKeywords(`
+export const FOOD_NAMES = parseKeywordList(`
   milk, cream, yogurt, yoghurt, cheese, cheddar, butter, eggs, bread, loaf, bagels, rolls, tortillas, wraps, muffins, cake,
   biscuits, cookies, crackers, chips, crisps, cereal, oats, granola, flour, rice, pasta, spaghetti, noodles, soup, sauce,
   ketchup, mayonnaise, mustard, dressing, salsa, hummus, houmous, jam, honey, chocolate, candy, nuts, almonds, peanuts,
@@ -13,9 +13,9 @@ export const FOOD_NAMES = splitKeywords(`
 `);
 
 /** Packaging small print: evidence of food, and never its name. */
-export const PACKAGING_KEYWORDS = splitKeywords(`
+export const PACKAGING_KEYWORDS = parseKeywordList(`
   ingredients, nutrition, nutritional, calories, kcal, serving, servings, energy, protein, fat, sugars, sodium,
   carbohydrate, refrigerated, refrigerate, keep frozen, keep cool, freezing, once opened, after opening, net wt, net weight,
-  pasteurized, pasteurised, allergy, allergens, organic, flavor, flavour, fssai, shake well, recycle, grade a,
+  pasteurized, pasteurised, allergy, allergens, organic, flavor, flavour, fssai,  recycle, grade a,
   配料, 营养成分, 净含量, 贮存, 储存, 冷藏, 冷冻, 食品, 食用, 能量, 蛋白质, 口味, 产地, 保质期, 保存期限, 赏味, 品名
 `);

@@ -2,12 +2,13 @@ import type { TextPage } from '../../ocr/TextLine';
 import { findLabelledName } from '../admission/details';
 import { repairConfusions } from '../dates/repairConfusions';
 import { getFontSize, listHeadings, tidyName } from '../text/headings';
-import { hasKeyword, splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
+import { hasKeyword } from '../text/keywords';
 import { DRUG_NAME_STEMS, LABEL_BOILERPLATE } from './keywords';
 
 export const DRUG_NAME = new RegExp(`[a-z]{2}(?:${DRUG_NAME_STEMS.join('|')})(?![a-z])|\\baspirin`, 'i');
 
-const NAME_LABELS = splitKeywords('drug name, 药品名称, 通用名称, 药名, 品名');
+const NAME_LABELS = parseKeywordList('drug name, 药品名称, 通用名称, 药名, 品名');
 // "Amoxicillin 500 mg"
 const NAME_WITH_STRENGTH =
   /^[^a-z]*?([a-z][a-z &-]{3,32}?\.? ?\d[\d.,/]* ?(?:mg|mcg|micrograms?|iu|units|%)(?:\/ ?\d* ?ml)?)/i;

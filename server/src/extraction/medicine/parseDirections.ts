@@ -2,8 +2,9 @@ import type { Duration } from 'date-fns';
 import { findTimes } from '../dates/findTimes';
 import { parseChineseNumber } from '../dates/parseChineseNumber';
 import { parsePeriod } from '../expiry/findShelfLife';
-import { findKeyword, findKeywords, hasKeyword, splitKeywords } from '../text/keywords';
-import { AS_REQUIRED_KEYWORDS } from './keywords';
+import { parseKeywordList } from '../text/keywordList';
+import { findKeyword, findKeywords, hasKeyword } from '../text/keywords';
+import { ADMINISTRATION_KEYWORDS, AS_REQUIRED_KEYWORDS } from './keywords';
 
 export interface Schedule {
   /** `HH:mm`, ascending. */
@@ -22,42 +23,50 @@ const TIMES_BY_DAILY_COUNT: Record<number, string[]> = {
 };
 const EVENING = '20:00';
 const BEDTIME = '22:00';
-const DAY_PARTS: [time: string, keywords: string[]][] = [
+const DAY_PARTS: [time: string, keywords: readonly string[]][] = [
   [
     '08:00',
-    splitKeywords(
+    parseKeywordList(
       'morning, mornings, breakfast, mane, qam, 早上, 早晨, 晨起, 每早, 早餐, 早饭, 早晚, 早中晚',
     ),
   ],
-  ['13:00', splitKeywords('noon, midday, lunch, lunchtime, afternoon, 中午, 午餐, 午饭, 早中晚')],
-  [EVENING, splitKeywords('evening, dinner, supper, teatime, qpm, 晚上, 晚餐, 晚饭, 每晚, 早晚, 早中晚')],
-  [BEDTIME, splitKeywords('bedtime, night, nightly, before bed, nocte, qhs, 睡前')],
+  ['13:00', parseKeywordList('noon, midday, lunch, lunchtime, afternoon, 中午, 午餐, 午饭, 早中晚')],
+  [EVENING, parseKeywordList('evening, dinner, supper, teatime, qpm, 晚上, 晚餐, 晚饭, 每晚, 早晚, 早中晚')],
+  [BEDTIME, parseKeywordList('bedtime, night, nightly, before bed, nocte, qhs, 睡前')],
 ];
-const DAILY_COUNT_PHRASES: [count: number, keywords: string[]][] = [
-  [4, splitKeywords('four times, qid, qds, q.i.d')],
+/** "ery day", "aily" and "wice" are what the curve of a bottle leaves visible. */
+const DAILY_COUNT_PHRASES: [count: number, keywords: readonly string[]][] = [
+  [4, parseKeywordList('four times, qid, qds, q.i.d')],
   [
     3,
-    splitKeywords(
+    parseKeywordList(
       'three times, thrice, tid, tds, t.i.d, with each meal, with meals, after each meal, after meals, 三餐',
     ),
   ],
-  [2, splitKeywords('twice, two times, bid, bd, b.i.d')],
+  [2, parseKeywordList('twice, wice, two times, bid, bd, b.i.d')],
   [
     1,
-    splitKeywords(
-      'once daily, once a day, one time, daily, a day, per day, each day, every day, qd, od, 每日, 每天',
+    parseKeywordList(
+      'once daily, once a day, one time, daily, a day, per day, each day, every day, ery day, aily, qd, od, 每日, 每天',
     ),
   ],
 ];
 const MEAL_PHRASES = ['with meals', 'after meals'];
-const WEEKLY_KEYWORDS = splitKeywords('weekly, a week, every week, per week, each week, 每周, 一周一次');
+const WEEKLY_KEYWORDS = parseKeywordList('weekly, a week, every week, per week, each week, 每周, 一周一次');
 /** Frequencies that a daily or weekly repeat cannot express. */
 const IRREGULAR_FREQUENCY =
   /every ?(?:other|second|\d+) ?(?:day|week)|alternate ?days|monthly|a month|隔日|隔天/i;
 
 // "Do not take more than 8 in a day", "每日不超过4次"
 const LIMIT_CLAUSE =
-  /(?:do ?not|don't|no more|not more|not to exceed|max(?:imum)?\b)[^.\n]{0,60}|[^,。;\n]{0,8}不[得可要]?超[过過][^,。;\n]{0,10}/gi;
+  /daily (?:dos|value|intake|allowance)|(?:do ?not|don't|no more|more ?than|not to exceed|max(?:imum)?\b)[^.\n]{0,60}|[^,。;\n]{0,8}不[得可要]?超[过過][^,。;\n]{0,10}/gi;
+// "May refill as needed"
+const REFILL_CLAUSE = /refills?:? ?(?:as needed|prn)|prn refills?/gi;
+// "1 tablet", "two puffs"; not the "10 tablets" of a pack size
+const DOSE_QUANTITY =
+  /(?<![\d.])(?:[1-4]|\b(?:one|two|half)) ?(?:tab|cap|puff|drop|pill|sachet|spoon|[片粒袋丸顆颗])/i;
+const MAX_DIRECTIONS_LENGTH = 140;
+const MAX_DIRECTIONS_COUNT = 8;
 // "up to 4 times", "every 4-6 hours": the patient chooses when to take it.
 const OPTIONAL_FREQUENCY = /up ?to ?\w+ ?times|every ?\w+ ?(?:-|to) ?\w+ ?h(?:ou)?r|\d[-~]\d小[时時]/i;
 // "3 times a day", "3x daily", "一日3次", "2次/日"
@@ -129,22 +138,35 @@ function parseCourse(text: string): Duration | undefined {
     .find((course) => course !== undefined);
 }
 
-/** Reads a fixed schedule from dosing directions. "When required" and irregular directions have none. */
-export function parseDirections(directions: string): Schedule | undefined {
-  const text = directions.replace(LIMIT_CLAUSE, ' ');
-  if (
-    hasKeyword(directions, AS_REQUIRED_KEYWORDS) ||
-    OPTIONAL_FREQUENCY.test(text) ||
-    IRREGULAR_FREQUENCY.test(text)
-  ) {
-    return undefined;
-  }
-  const course = parseCourse(text);
-  const weekly = findKeyword(text, WEEKLY_KEYWORDS);
-  if (weekly && !/for ?$/i.test(text.slice(0, weekly.start))) {
-    const isOnceWeekly = (parseDailyCount(text) ?? 1) === 1 && !/[2-6二两三] ?(?:times|次)/i.test(text);
+function parseSchedule(directions: string): Schedule | undefined {
+  const course = parseCourse(directions);
+  const weekly = findKeyword(directions, WEEKLY_KEYWORDS);
+  if (weekly && !/for ?$/i.test(directions.slice(0, weekly.start))) {
+    const isOnceWeekly =
+      (parseDailyCount(directions) ?? 1) === 1 && !/[2-6二两三] ?(?:times|次)/i.test(directions);
     return isOnceWeekly ? { times: ['08:00'], repeat: 'weekly', hasPrintedTimes: false, course } : undefined;
   }
-  const times = parseTimes(text);
+  const times = parseTimes(directions);
   return times && { ...times, repeat: 'daily', course };
+}
+
+/** Lists the indices at which dosing directions may start, ascending. */
+export function findDirectionsStarts(text: string): number[] {
+  const keywordStarts = findKeywords(text, ADMINISTRATION_KEYWORDS).map(({ start }) => start);
+  const doseStarts = [DOSE_QUANTITY, DOSE_GRID]
+    .map((pattern) => text.search(pattern))
+    .filter((index) => index >= 0);
+  return [...keywordStarts, ...doseStarts].sort((first, second) => first - second);
+}
+
+/** Reads a fixed schedule from a label's text. "When required" and irregular directions have none. */
+export function parseDirections(labelText: string): Schedule | undefined {
+  const text = labelText.replace(LIMIT_CLAUSE, ' ');
+  const isAsRequired = hasKeyword(labelText.replace(REFILL_CLAUSE, ' '), AS_REQUIRED_KEYWORDS);
+  if (isAsRequired || OPTIONAL_FREQUENCY.test(text) || IRREGULAR_FREQUENCY.test(text)) return undefined;
+  // "Daily" and "night" also occur in warnings and brand names, so only the text after a dose counts.
+  return findDirectionsStarts(text)
+    .slice(0, MAX_DIRECTIONS_COUNT)
+    .map((start) => parseSchedule(text.slice(start, start + MAX_DIRECTIONS_LENGTH)))
+    .find((schedule) => schedule !== undefined);
 }

@@ -5,15 +5,16 @@ import { APPOINTMENT_CONTEXT_KEYWORDS, APPOINTMENT_KEYWORDS } from '../admission
 import { buildReminder, formatNote } from '../buildReminder';
 import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage, toTitleCase } from '../text/formatText';
-import { countKeywords, hasKeyword, splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
+import { countKeywords, hasKeyword } from '../text/keywords';
 import { getPageText } from '../text/layout';
 
 const TEXTS = {
   en: { appointment: 'Appointment', separator: ': ', clinician: 'With', department: 'Department' },
   zh: { appointment: '预约', separator: '：', clinician: '医生', department: '科室' },
 };
-const CLINICIAN_LABELS = splitKeywords('clinician, provider, consultant, stylist, 医生, 医师');
-const DEPARTMENT_LABELS = splitKeywords('科室, 科别');
+const CLINICIAN_LABELS = parseKeywordList('clinician, provider, consultant, stylist, 医生, 医师');
+const DEPARTMENT_LABELS = parseKeywordList('科室, 科别');
 // "Dr. Anna Patel"
 const DOCTOR = /\bD[rR]\.? ?(?:[A-Z]\.? )?[A-Z][A-Za-z'-]+(?: [A-Z][a-z'-]+)?/;
 const EARLIEST_MORNING_HOUR = 7;

@@ -8,18 +8,20 @@ import {
   TICKET_BOILERPLATE,
 } from '../admission/keywords';
 import { buildReminder, formatNote } from '../buildReminder';
+import { getCaptureDate } from '../dates/localDates';
 import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage } from '../text/formatText';
 import { listHeadings, tidyName } from '../text/headings';
-import { countKeywords, hasKeyword, splitKeywords } from '../text/keywords';
+import { parseKeywordList } from '../text/keywordList';
+import { countKeywords, hasKeyword } from '../text/keywords';
 import { getPageText } from '../text/layout';
 
 const TEXTS = {
   en: { event: 'Event', doors: 'Doors', screen: 'Screen', section: 'Section', row: 'Row', seat: 'Seat' },
   zh: { event: '活动', doors: '入场', screen: '影厅', section: '区域', row: '排', seat: '座位' },
 };
-const SCREEN_LABELS = splitKeywords('screen, auditorium');
-const SECTION_LABELS = splitKeywords('section, sec, block');
+const SCREEN_LABELS = parseKeywordList('screen, auditorium');
+const SECTION_LABELS = parseKeywordList('section, sec, block');
 const ROW_LABELS = ['row'];
 const EARLIEST_MORNING_HOUR = 10;
 
@@ -42,7 +44,7 @@ export default function extractEvent(page: TextPage, context: CaptureContext): S
   const isTicket = keywordCount >= (start.time && isUpcoming(start, context) ? 2 : 3);
   const isAnnouncement =
     start.time !== undefined &&
-    isUpcoming(start, context) &&
+    start.date > getCaptureDate(context) &&
     !start.isDateUncertain &&
     !hasKeyword(pageText, RECORD_KEYWORDS);
   if (!isTicket && !isAnnouncement) return undefined;
@@ -68,6 +70,6 @@ export default function extractEvent(page: TextPage, context: CaptureContext): S
     },
     { title: !title || !isTicket, date: start.isDateUncertain, time: start.isTimeUncertain },
   );
-  if (!isTicket) return { items: [item], score: 0.25 };
+  if (!isTicket) return { items: [item], score: 0.15 };
   return { items: [item], score: start.time && keywordCount >= 3 ? 0.9 : 0.7 };
 }

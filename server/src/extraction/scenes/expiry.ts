@@ -21,6 +21,11 @@ const DEFAULT_NAMES = {
 /** Without vocabulary, a bare date is an expiry stamp only when little else is legible, as on a lid. */
 const MAX_BARE_STAMP_LINE_COUNT = 15;
 
+/** Food is rarely marked "EXP" with only a month and year, and medicine nearly always is. */
+function guessCategory({ kind, hasDay }: Expiry): 'food' | 'medicine' {
+  return kind === 'expires' && !hasDay ? 'medicine' : 'food';
+}
+
 function getScore({ source }: Expiry, hasVocabulary: boolean): number {
   if (source === 'stamp') return hasVocabulary ? 0.4 : 0.2;
   if (source === 'distantLabel') return hasVocabulary ? 0.86 : 0.5;
@@ -29,13 +34,15 @@ function getScore({ source }: Expiry, hasVocabulary: boolean): number {
 
 /** The date by which food or a medicine must be used. */
 export default function extractExpiry(page: TextPage, context: CaptureContext): SceneMatch | undefined {
-  const { category, hasVocabulary } = classifyPackage(getPageText(page));
-  if (category === 'nonPerishable') return undefined;
-  const expiry = findExpiry(page, context, { prefersMonthOnly: category === 'medicine' });
+  const packageClass = classifyPackage(getPageText(page));
+  if (packageClass === 'nonPerishable') return undefined;
+  const expiry = findExpiry(page, context, packageClass);
   if (!expiry) return undefined;
+  const hasVocabulary = packageClass !== 'unknown';
   if (expiry.source === 'stamp' && !hasVocabulary && page.lines.length > MAX_BARE_STAMP_LINE_COUNT)
     return undefined;
 
+  const category = hasVocabulary ? packageClass : guessCategory(expiry);
   const language = getLanguage(context.locale);
   const product = category === 'food' ? findProductName(page) : findDrugName(page);
   const name = product?.name ?? DEFAULT_NAMES[language][category];

@@ -4,8 +4,8 @@ import { buildReminder } from '../buildReminder';
 import { addToDate, getNextDateAtTime } from '../dates/localDates';
 import { classifyPackage } from '../expiry/classifyPackage';
 import { findDrugName, parseDrugName } from '../medicine/findDrugName';
-import { ADMINISTRATION_KEYWORDS, AS_REQUIRED_KEYWORDS } from '../medicine/keywords';
-import { parseDirections, type Schedule } from '../medicine/parseDirections';
+import { AS_REQUIRED_KEYWORDS } from '../medicine/keywords';
+import { findDirectionsStarts, parseDirections, type Schedule } from '../medicine/parseDirections';
 import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage, joinTexts } from '../text/formatText';
 import { getFontSize } from '../text/headings';
@@ -23,11 +23,12 @@ const TITLE_FORMATS = {
   en: (name = 'medicine'): string => `Take ${name}`,
   zh: (name?: string): string => (name ? `用药：${name}` : '用药'),
 };
+const DIRECTIONS_CONTINUATION = /day|daily|hours|week|morning|night|bedtime|food|meal|\d天|[饭餐]/i;
 const MAX_DRUG_COUNT = 6;
 const MAX_DIRECTIONS_ROW_COUNT = 4;
 
 function isDirectionsRow({ text }: TextLine): boolean {
-  return hasKeyword(text, ADMINISTRATION_KEYWORDS) || parseDirections(text) !== undefined;
+  return findDirectionsStarts(text).length > 0;
 }
 
 function joinRows(rows: TextLine[]): string {
@@ -39,7 +40,7 @@ function quoteDirections(rows: TextLine[]): string {
   const startIndex = Math.max(0, rows.findIndex(isDirectionsRow));
   const candidates = rows.slice(startIndex, startIndex + MAX_DIRECTIONS_ROW_COUNT);
   const endIndex = candidates.findLastIndex(
-    (row) => isDirectionsRow(row) || /days|weeks|food|\d天/i.test(row.text),
+    (row) => isDirectionsRow(row) || DIRECTIONS_CONTINUATION.test(row.text),
   );
   return joinRows(candidates.slice(0, endIndex + 1));
 }
@@ -93,14 +94,8 @@ function buildDoseReminders(
 
 /** Dosing directions on a pharmacy label, a prescription or a medicine box. */
 export default function extractPrescription(page: TextPage, context: CaptureContext): SceneMatch | undefined {
-  const pageText = getPageText(page);
-  const { category, hasVocabulary } = classifyPackage(pageText);
-  if (category !== 'medicine' || !hasVocabulary) return undefined;
-  const hasDirections = hasKeyword(pageText, ADMINISTRATION_KEYWORDS);
-  const prescriptions = findPrescriptions(page).filter(
-    ({ drug }) => hasDirections || drug?.isUncertain === false,
-  );
-  const [firstItem, ...otherItems] = prescriptions.flatMap((prescription) =>
+  if (classifyPackage(getPageText(page)) !== 'medicine') return undefined;
+  const [firstItem, ...otherItems] = findPrescriptions(page).flatMap((prescription) =>
     buildDoseReminders(prescription, context),
   );
   return firstItem && { items: [firstItem, ...otherItems], score: 0.93 };

@@ -33,7 +33,9 @@ const LABELLED_NUMBER = /^(?:[A-Z]{1,3} ?|[A-Z]\d |\d[A-Z] ?)?\d{1,5}(?![\d:/.A-
 const CHINESE_TRAIN_NUMBER = /(?<![A-Za-z\d])[GDCZTK]\d{1,4}(?=次| ?\p{Script=Han}{2,6}站|$)/mu;
 // "MU 5101"
 const FLIGHT_NUMBER = /(?<![A-Za-z\d])(?:[A-Z]{2} ?|[3-9][A-Z])\d{2,4}(?![A-Za-z\d:/.])/;
-const CHINESE_STATION = /\p{Script=Han} ?站(?![\p{Script=Han}])/gu;
+// "南站", "08:00开", "05车12A号"
+const CHINESE_TICKET_PRINT =
+  /\p{Script=Han} ?站(?!\p{Script=Han})|:\d\d ?[开開](?!\p{Script=Han})|\d[车車] ?\d{1,3}[A-F]?[号號]/gu;
 const UNLABELLED_NUMBERS: Partial<Record<TravelMode, RegExp>> = {
   flight: FLIGHT_NUMBER,
   train: CHINESE_TRAIN_NUMBER,
@@ -41,7 +43,7 @@ const UNLABELLED_NUMBERS: Partial<Record<TravelMode, RegExp>> = {
 
 function detectMode(pageText: string): { mode: TravelMode; keywordCount: number } | undefined {
   const isChineseTrain = /\p{Script=Han}/u.test(pageText) && CHINESE_TRAIN_NUMBER.test(pageText);
-  const trainEvidence = isChineseTrain ? 1 + (pageText.match(CHINESE_STATION)?.length ?? 0) : 0;
+  const trainEvidence = Number(isChineseTrain) + (pageText.match(CHINESE_TICKET_PRINT)?.length ?? 0);
   return MODE_KEYWORDS.map(([mode, keywords]) => ({
     mode,
     keywordCount: countKeywords(pageText, keywords) + (mode === 'train' ? trainEvidence : 0),

@@ -1,6 +1,7 @@
 import type { Box, TextLine, TextPage } from '../../ocr/TextLine';
 import { isProse } from './formatText';
-import { findKeywords, splitKeywords } from './keywords';
+import { parseKeywordList } from './keywordList';
+import { findKeywords } from './keywords';
 import {
   getBottom,
   getHorizontalOverlap,
@@ -23,9 +24,9 @@ export interface Token extends LineSpan {
 }
 
 export interface LabelSet<Role extends string> {
-  keywords: string[];
+  keywords: readonly string[];
   roleByKeyword: Map<string, Role>;
-  trailingKeywords: string[];
+  trailingKeywords: readonly string[];
 }
 
 export interface Labelling<Role extends string> {
@@ -46,6 +47,8 @@ const MAX_COST = 3.4;
 const MAX_RELIABLE_COST = 2.8;
 const COST_PER_CHARACTER = 0.03;
 const MAX_INLINE_DISTANCE = 50;
+/** In line heights. */
+const MAX_VERTICAL_GAP = 5;
 /** Bounds the number of pairs on a page of dense print. */
 const MAX_SPAN_COUNT = 80;
 
@@ -56,12 +59,12 @@ export function defineLabels<Role extends string>(
 ): LabelSet<Role> {
   const roleByKeyword = new Map<string, Role>();
   for (const role in keywordsByRole) {
-    for (const keyword of splitKeywords(keywordsByRole[role])) roleByKeyword.set(keyword, role);
+    for (const keyword of parseKeywordList(keywordsByRole[role])) roleByKeyword.set(keyword, role);
   }
   return {
     keywords: [...roleByKeyword.keys()],
     roleByKeyword,
-    trailingKeywords: splitKeywords(trailingKeywords),
+    trailingKeywords: parseKeywordList(trailingKeywords),
   };
 }
 
@@ -129,8 +132,9 @@ function getInlineCost(label: LineSpan, token: LineSpan, trailingCost: number): 
 
 function getLayoutCost(page: TextPage, label: LineSpan, token: LineSpan): number {
   const [from, to] = [label.line.box, token.line.box];
+  if (-getVerticalOverlap(from, to) > Math.max(from.height, to.height) * MAX_VERTICAL_GAP) return Infinity;
   const followingText = label.line.text.slice(label.end);
-  const isMidSentence = isProse(label.line.text) && followingText.length > 12;
+  const isMidSentence = followingText.length > 12 && isProse(label.line.text);
   const hasOwnValue = /^\W*\d/.test(followingText);
   const isBeside = to.left > getRight(from) - from.height && getVerticalOverlap(from, to) > 0;
   const cost = isBeside ? getBesideCost(page, label, token) : getStackedCost(page, label, token);

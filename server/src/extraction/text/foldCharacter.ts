@@ -16,8 +16,17 @@ const FOLDED_CHARACTERS = new Map(
 
 const SIGNIFICANT_CHARACTER = /[\p{L}\p{N}\n]/u;
 
-/** Maps a character to the form in which keywords are compared; undefined for spaces and punctuation. */
-export function foldCharacter(character: string): string | undefined {
+function computeFoldedCharacter(character: string): string | undefined {
   const lowerCase = character.toLowerCase().charAt(0);
   return FOLDED_CHARACTERS.get(lowerCase) ?? (SIGNIFICANT_CHARACTER.test(lowerCase) ? lowerCase : undefined);
+}
+
+const ASCII_TABLE = Array.from({ length: 128 }, (_, code) =>
+  computeFoldedCharacter(String.fromCharCode(code)),
+);
+
+/** Maps a character to the form in which keywords are compared; undefined for spaces and punctuation. */
+export function foldCharacter(character: string): string | undefined {
+  const code = character.charCodeAt(0);
+  return code < ASCII_TABLE.length ? ASCII_TABLE[code] : computeFoldedCharacter(character);
 }

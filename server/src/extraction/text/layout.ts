@@ -107,22 +107,29 @@ function isNextWord(previous: Box, next: Box): boolean {
 
 function isSentenceContinuation(previous: TextLine, next: TextLine): boolean {
   return (
+    isWrappedContinuation(previous, next) &&
     isProse(previous.text) &&
     !/[.。!?]$/.test(previous.text) &&
     !/^[^\d:,]{1,16}:/.test(next.text) &&
     previous.box.width > next.box.width * 0.7 &&
-    Math.abs(previous.box.left - next.box.left) < previous.box.height &&
-    isWrappedContinuation(previous, next)
+    Math.abs(previous.box.left - next.box.left) < previous.box.height
   );
 }
 
+// Every dated scene joins the same page.
+const joinedPages = new WeakMap<TextPage, TextPage>();
+
 /** Rejoins the phrases that OCR split into several boxes and the sentences that wrap, in reading order. */
 export function joinPhrases(page: TextPage): TextPage {
+  const cachedPage = joinedPages.get(page);
+  if (cachedPage) return cachedPage;
   const phrases = groupRows(mergeCells(page.lines, isNextWord)).flatMap(({ lines }) => lines);
   const lines = chainLines(phrases, isSentenceContinuation).map((members) =>
     mergeLines(members, joinTexts(members.map(({ text }) => text))),
   );
-  return { ...page, lines };
+  const joinedPage = { ...page, lines };
+  joinedPages.set(page, joinedPage);
+  return joinedPage;
 }
 
 /** Lists the lines to the right of `box` on its row, nearest first. */

@@ -20,6 +20,8 @@ const LEADING_STOP_NAME = new RegExp(`^[ _]*(${STOP_NAME})`, 'u');
 const JOINED_ROUTES = [
   // "London Euston to Manchester", "台中 13:36 → 南港"
   new RegExp(`(${STOP_NAME})${FILLER}(?:→|->|>|✈| to | TO |至)[ _]{0,12}(${STOP_NAME})`, 'u'),
+  // "台北 06:30 左營 08:40"
+  new RegExp(`^(${CHINESE_NAME}) ?_+ ?(${CHINESE_NAME}) ?_+$`, 'u'),
   // "北京南站 G123 上海虹桥站"
   new RegExp(`(${CHINESE_NAME})(?: ?站)? ?[GDCZTKSY]?\\d{1,4}次? ?(${CHINESE_NAME})(?: ?站)?$`, 'u'),
 ];

@@ -46,13 +46,13 @@ itReads(
 );
 
 itReads(
-  'a British carton with stacked labels',
+  'a British carton with stacked labels and no separator, flagged',
   'en-GB',
   `
   Loratadine 10mg Tablets
   BN      EXP
   K4471   06 2029`,
-  { date: '2029-06-30' },
+  { date: '2029-06-30', uncertainFields: ['date'] },
 );
 
 itReads('a stamp alone by its form, flagged', 'en-GB', 'LOT A7731 EXP 05/2028', {
