@@ -56,7 +56,7 @@ export const EVENT_TITLE_LABELS = parseKeywordList(
 
 export const VENUE_KEYWORDS = parseKeywordList(`
   theatre, theater, cinema, cinemas, cineworld, odeon, vue, amc, regal, hoyts, arena, stadium, hall, centre, center,
-  garden, academy, museum, gallery, opera house, clinic, hospital, surgery, practice, dental, dentistry, medical,
+  garden, academy, museum, gallery, opera house, clinic, hospital, infirmary, surgery, practice, dental, dentistry, medical,
   opticians, salon, spa, studio, vets, veterinary, restaurant, 影院, 影城, 剧院, 剧场, 体育馆, 体育场, 音乐厅, 中心, 博物馆,
   博物院, 美术馆, 医院, 诊所, 门诊部, 卫生院
 `);
@@ -74,5 +74,5 @@ export const APPOINTMENT_KEYWORDS = parseKeywordList(`
 `);
 
 export const APPOINTMENT_CONTEXT_KEYWORDS = parseKeywordList(`
-  dr, doctor, patient, dentist, hygienist, stylist, reschedule, cancel, unable to keep, confirm, 医生, 医师, 科室, 门诊, 患者
+  dr, doctor, clinic, outpatient, patient, dentist, hygienist, stylist, reschedule, cancel, unable to keep, confirm, 医生, 医师, 科室, 门诊, 患者
 `);

@@ -9,7 +9,8 @@ export const BILL_KEYWORDS = parseKeywordList(`
 
 export const DATE_LABELS = defineLabels(
   {
-    due: `due, due date, date due, due on, due by, payment due, payment due date, pay by, pay by date, pay before, paid by,
+    due: `due, due date, date due, due on, due by, payment due, payment due date, pay by, pay by date, pay this by, amount by, pay on, 最后付款, 付款截止, 支付截止,
+      pay before, paid by,
       payable by, payable on, please pay, pay on or before, on or before, no later than, last date, deadline, payment date due,
       received by, reach us by, to pay by, 缴费截止, 交费截止, 截止日期, 截止日, 截止时间, 缴费期限, 缴款期限, 付款期限, 缴纳期限, 最后还款日,
       到期还款日, 还款日, 最迟缴费, 最后缴费, 到期日, 限缴日期, 请于, 请在, 请您于, 请您在, 前缴, 前交, 前还, 前支付`,
@@ -33,9 +34,9 @@ export const AMOUNT_LABELS = defineLabels({
     late fee, due after, amount paid, payment received, 最低还款, 上期, 违约金`,
 });
 
-/** A whole line of this text is a stamp or status that the bill is settled. */
+/** A whole line of this text says that the bill is settled, unless it is the caption of an amount. */
 export const PAID_STATUS =
-  /^(?:status:? ?)?(?:paid|paid in full|paid with thanks|已支付|已付款|已缴费|已缴清|已结清|(?:缴费|支付|还款)成功)[.!]?$/im;
+  /^(?:status:? ?)?(?:paid|paid in full|paid with thanks|已支付|已付款|已缴费|已缴清|已结清|(?:缴费|支付|还款)成功)[.!]?$/i;
 
 export const PAYEE_LABELS = parseKeywordList(
   'payable to, pay to, remit to, payee, biller, 收款单位, 收费单位, 缴费单位, 收款方',

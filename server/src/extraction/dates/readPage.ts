@@ -7,7 +7,8 @@ import {
   type LabelSet,
   type Token,
 } from '../text/assignLabels';
-import { getPageText, joinPhrases } from '../text/layout';
+import { getHorizontalOverlap, getPageText, getVerticalOverlap, joinPhrases } from '../text/layout';
+import { MONTH_PATTERN } from './calendarNames';
 import { getDateOrder } from './dateOrder';
 import { findDates } from './findDates';
 import { findTimes, type TimeMatch } from './findTimes';
@@ -20,6 +21,7 @@ export type PageTime<Role extends string> = Token & Labelling<Role> & TimeMatch 
 const PENALTIES: Record<Certainty, number> = { certain: 0, probable: 0.2, possible: 0.6 };
 
 const MIN_RELIABLE_CONFIDENCE = 0.85;
+const LONE_MONTH = new RegExp(`^${MONTH_PATTERN}(?: 20\\d{2})?$`, 'i');
 
 function isPoorlyRead({ line }: Token): boolean {
   return line.confidence < MIN_RELIABLE_CONFIDENCE;
@@ -34,6 +36,20 @@ function findTokens<Match extends { start: number; end: number; certainty: Certa
   );
 }
 
+/** A calendar-leaf design prints the day above or below the month's name. */
+function joinStackedDates(page: TextPage): TextPage {
+  const dayLines = page.lines.filter(({ text }) => /^\d{1,2}$/.test(text));
+  const lines = page.lines.map((line) => {
+    if (!LONE_MONTH.test(line.text)) return line;
+    const dayLine = dayLines.find(
+      ({ box }) =>
+        getHorizontalOverlap(box, line.box) > 0 && -getVerticalOverlap(box, line.box) < line.box.height,
+    );
+    return dayLine ? { ...line, text: `${dayLine.text} ${line.text}` } : line;
+  });
+  return { ...page, lines };
+}
+
 function isSupported(token: Labelling<string> & { certainty: Certainty }): boolean {
   return token.certainty !== 'possible' || !isLabelDistant(token);
 }
@@ -45,7 +61,7 @@ export function readDates<Role extends string>(
   labelSet: LabelSet<Role>,
   getExpectation: (label: Labelling<Role>) => DateExpectation,
 ): PageDate<Role>[] {
-  const page = joinPhrases(ocrPage);
+  const page = joinStackedDates(joinPhrases(ocrPage));
   const tokens = findTokens(page, findDates);
   if (tokens.length === 0) return [];
   const dateOrder = getDateOrder(getPageText(page), tokens, {

@@ -9,11 +9,16 @@ export type PackageClass = 'food' | 'medicine' | 'nonPerishable' | 'unknown';
 /** Food names are common on medicines too: "eye cream", "take with water". */
 const FOOD_NAME_WEIGHT = 0.5;
 
+// "一次2片"
+const CHINESE_DOSE = /[每一]次 ?[\d一二两三四半]{1,2} ?[片粒丸]/;
+
 /** Tells from a page's vocabulary what it is that expires. */
 export function classifyPackage(pageText: string): PackageClass {
   const foodEvidence =
     countKeywords(pageText, PACKAGING_KEYWORDS) + countKeywords(pageText, FOOD_NAMES) * FOOD_NAME_WEIGHT;
-  const medicineEvidence = countKeywords(pageText, MEDICINE_KEYWORDS) + Number(DRUG_NAME.test(pageText));
+  const medicineEvidence =
+    countKeywords(pageText, MEDICINE_KEYWORDS) +
+    [DRUG_NAME, CHINESE_DOSE].filter((pattern) => pattern.test(pageText)).length;
   const evidence = Math.max(foodEvidence, medicineEvidence);
   if (evidence < 2 && hasKeyword(pageText, NON_PERISHABLE_KEYWORDS)) return 'nonPerishable';
   if (evidence === 0) return 'unknown';

@@ -35,5 +35,5 @@ export const AFTER_OPENING_KEYWORDS = parseKeywordList('opening, opened, open, �
 export const NON_PERISHABLE_KEYWORDS = parseKeywordList(`
   visa, mastercard, debit, credit card, cardholder, valid thru, passport, licence holder, driver license, driving licence,
   date of birth, membership, coupon, voucher, gift card, subscription, password, verification, permit, policy, warranty,
-  meter, kwh, serial, parking, receipt, invoice, subtotal, cashier, parcel, locker, 身份证, 驾驶证, 护照, 会员, 优惠券, 验证码, 发票, 收银, 取件, 营业执照
+  ticket, meter, kwh, serial, parking, receipt, invoice, subtotal, cashier, parcel, locker, 身份证, 驾驶证, 护照, 会员, 优惠券, 验证码, 发票, 收银, 取件, 营业执照
 `);

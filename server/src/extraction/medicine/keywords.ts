@@ -6,7 +6,7 @@ export const MEDICINE_KEYWORDS = parseKeywordList(`
   chemist, pharma, pharmaceuticals, laboratories, prescription, prescribed, rx, refills, refill, medicine, medicines,
   medication, drug, ndc, usp, ip, composition, excipients, active ingredient, reach of children, by mouth, schedule h,
   each 5 ml, each ml, pain relief, hydrochloride, external use,
-  药, 国药准字, 口服, 用法, 用量, 胶囊, 颗粒, 滴眼液, 软膏, 适应症, 功能主治, 不良反应, 禁忌, 处方, 医嘱, 服用
+  药品, 药物, 药名, 药房, 药店, 药业, 制药, 用药, 外用, 国药准字, 口服, 用法, 用量, 胶囊, 颗粒, 滴眼液, 软膏, 适应症, 功能主治, 不良反应, 禁忌, 处方, 医嘱, 服用
 `);
 
 /** Directions with one of these phrases have no fixed schedule. */

@@ -60,11 +60,11 @@ const IRREGULAR_FREQUENCY =
 // "Do not take more than 8 in a day", "每日不超过4次"
 const LIMIT_CLAUSE =
   /daily (?:dos|value|intake|allowance)|(?:do ?not|don't|no more|more ?than|not to exceed|max(?:imum)?\b)[^.\n]{0,60}|[^,。;\n]{0,8}不[得可要]?超[过過][^,。;\n]{0,10}/gi;
-// "May refill as needed"
-const REFILL_CLAUSE = /refills?:? ?(?:as needed|prn)|prn refills?/gi;
+// "May refill as needed", "Call your doctor if needed"
+const NON_DOSE_CLAUSE = /(?:refills?|doctor|pharmacist):? ?(?:(?:as|if) needed|prn)|prn refills?/gi;
 // "1 tablet", "two puffs"; not the "10 tablets" of a pack size
 const DOSE_QUANTITY =
-  /(?<![\d.])(?:[1-4]|\b(?:one|two|half)) ?(?:tab|cap|puff|drop|pill|sachet|spoon|[片粒袋丸顆颗])/i;
+  /(?<![\d.])(?:[1-4]|\b(?:one|two|half)) ?(?:tab|cap|puff|drop|pill|sachet|spoon|morning|night|[片粒袋丸顆颗])/i;
 const MAX_DIRECTIONS_LENGTH = 140;
 const MAX_DIRECTIONS_COUNT = 8;
 // "up to 4 times", "every 4-6 hours": the patient chooses when to take it.
@@ -162,7 +162,7 @@ export function findDirectionsStarts(text: string): number[] {
 /** Reads a fixed schedule from a label's text. "When required" and irregular directions have none. */
 export function parseDirections(labelText: string): Schedule | undefined {
   const text = labelText.replace(LIMIT_CLAUSE, ' ');
-  const isAsRequired = hasKeyword(labelText.replace(REFILL_CLAUSE, ' '), AS_REQUIRED_KEYWORDS);
+  const isAsRequired = hasKeyword(labelText.replace(NON_DOSE_CLAUSE, ' '), AS_REQUIRED_KEYWORDS);
   if (isAsRequired || OPTIONAL_FREQUENCY.test(text) || IRREGULAR_FREQUENCY.test(text)) return undefined;
   // "Daily" and "night" also occur in warnings and brand names, so only the text after a dose counts.
   return findDirectionsStarts(text)

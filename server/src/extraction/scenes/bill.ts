@@ -7,7 +7,7 @@ import { buildReminder } from '../buildReminder';
 import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage, truncateText } from '../text/formatText';
 import { countKeywords } from '../text/keywords';
-import { getPageText } from '../text/layout';
+import { getPageText, groupRows } from '../text/layout';
 
 const TITLE_FORMATS = {
   en: (payee = 'bill'): string => `Pay ${payee}`,
@@ -16,11 +16,17 @@ const TITLE_FORMATS = {
 /** Leaves room in the title for the amount. */
 const MAX_PAYEE_LENGTH = 38;
 
+function isMarkedPaid(page: TextPage): boolean {
+  return groupRows(page.lines).some(
+    ({ text, lines }) => !/\d\.\d\d/.test(text) && lines.some((line) => PAID_STATUS.test(line.text)),
+  );
+}
+
 /** Utility bills, invoices, card statements and payment reminders that are not yet paid. */
 export default function extractBill(page: TextPage, context: CaptureContext): SceneMatch | undefined {
   const pageText = getPageText(page);
   const keywordCount = countKeywords(pageText, BILL_KEYWORDS);
-  if (PAID_STATUS.test(pageText) || (keywordCount === 0 && !/due|pay/i.test(pageText))) return undefined;
+  if ((keywordCount === 0 && !/due|pay/i.test(pageText)) || isMarkedPaid(page)) return undefined;
   const due = findDueDate(page, context);
   if (!due) return undefined;
   const amount = findAmount(page);

@@ -6,21 +6,21 @@ export const MODE_KEYWORDS: [TravelMode, readonly string[]][] = [
   [
     'flight',
     parseKeywordList(`
-      boarding pass, flight, flt, airline, airlines, airways, air, airport, economy, cabin bag, gate closes, boarding time,
+      boarding pass, flight, flt, airline, airlines, airways, air canada, air china, air france, air india, airport, economy, cabin bag, gate closes, boarding time,
       ryanair, easyjet, qantas, jetstar, lufthansa, emirates, indigo, delta, southwest, jetblue,
       登机, 登机牌, 登机口, 航班, 航空, 机场, 起飞, 经济舱, 舱位, 航站楼, 机票`),
   ],
   [
     'train',
     parseKeywordList(`
-      train, trains, rail, railway, railways, railcard, platform, carriage, car, off peak, anytime, any permitted, advance single, berth,
+      train, trains, rail, railway, railways, railcard, platform, carriage, off peak, anytime, any permitted, advance single, berth,
       amtrak, eurostar, lner, avanti, gwr, trainline, irctc, 车次, 列车, 火车, 高铁, 动车, 铁路, 台铁, 二等座, 一等座, 商务座,
       硬座, 硬卧, 软卧, 无座, 车厢, 限乘当日, 12306, 自强, 莒光, 标准厢, 新空调`),
   ],
   [
     'coach',
     parseKeywordList(`
-      bus, coaches, coach station, coach ticket, national express, megabus, greyhound, flixbus, citylink, bay,
+      bus, coaches, coach station, coach ticket, national express, megabus, greyhound, flixbus, citylink,
       客运, 汽车票, 汽车站, 大巴, 班次, 巴士`),
   ],
   ['ferry', parseKeywordList('ferry, ferries, sailing, vessel, foot passenger, 船票, 轮渡, 开航, 码头')],
@@ -28,7 +28,7 @@ export const MODE_KEYWORDS: [TravelMode, readonly string[]][] = [
 
 export const JOURNEY_KEYWORDS = parseKeywordList(`
   depart, departs, departure, departing, dep, arrive, arrives, arrival, arr, boarding, boards, passenger, gate, seat,
-  coach, terminal, class, pnr, itinerary, outbound, one way, single, journey, destination, fare, travel,
+  coach, car, bay, station, terminal, class, pnr, itinerary, outbound, one way, single, journey, destination, fare, travel,
   出发, 到达, 发车, 开车, 乘车, 检票, 乘客, 旅客, 座位, 单程, 始发, 目的地, 行程, 车票
 `);
 

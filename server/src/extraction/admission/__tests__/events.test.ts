@@ -217,3 +217,8 @@ itReads(
   Section 3   Row A   Seat 2`,
   { date: '2026-11-07', uncertainFields: ['date'] },
 );
+
+itReads('a day stacked above its month', 'en-GB', '# Swan Lake\n20\nMAR\n7:30 PM\nRow C   Seat 14', {
+  date: '2027-03-20',
+  time: '19:30',
+});

@@ -108,3 +108,10 @@ itReads(
   Subtotal 80.00`,
   { date: '2027-03-30', uncertainFields: ['date'] },
 );
+
+itReads(
+  'the balance of a partly paid invoice',
+  'en-GB',
+  'INVOICE\nTotal   200.00\nPaid   50.00\nBalance due   150.00\nDue date 24/03/2027',
+  { title: 'Pay bill 150.00', date: '2027-03-24' },
+);

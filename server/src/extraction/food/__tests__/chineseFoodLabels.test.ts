@@ -88,3 +88,17 @@ itReads(
   有效日期:2027.03.21`,
   { date: '2027-03-21' },
 );
+
+itReads(
+  'a scale label with the unit in its caption',
+  'zh-CN',
+  '包装日期     保质期(天)   单价\n2027-03-09   3            9.80',
+  { date: '2027-03-12', category: 'food' },
+);
+
+itReads(
+  'a food whose name has the character for medicine',
+  'zh-CN',
+  '山药脆片\n生产日期/批号:20270109A1   保质期 12个月',
+  { date: '2028-01-09', category: 'food' },
+);

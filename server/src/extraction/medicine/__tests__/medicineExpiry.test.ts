@@ -109,3 +109,17 @@ itReads(
   有效期至 202903`,
   { date: '2029-03-31' },
 );
+
+itReads(
+  'the expiry of a strip whose warning says "daily"',
+  'en-IN',
+  'Paracetamol Tablets\nTaking more than daily dose may cause liver damage\nEXP.07/2028',
+  { date: '2028-07-31', repeat: 'none' },
+);
+
+itReads(
+  'the expiry of a brand named after a time of day',
+  'en-GB',
+  'Cold Relief Night Capsules\nEXP 07/2028',
+  { date: '2028-07-31', repeat: 'none' },
+);

@@ -168,3 +168,10 @@ itReads(
   01/05/2027`,
   { date: '2027-05-01', time: '08:45', category: 'travel' },
 );
+
+itReads(
+  'the month code of a British rail ticket',
+  'en-GB',
+  'ANYTIME DAY S\nStart date   Route\n19-MCH-27    ANY PERMITTED',
+  { date: '2027-03-19', category: 'travel', uncertainFields: ['time'] },
+);
