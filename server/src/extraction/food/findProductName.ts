@@ -11,7 +11,7 @@ const NAME_LABELS = parseKeywordList('product name, 产品名称, 食品名称, 
 const SMALL_PRINT_KEYWORDS = [
   ...PACKAGING_KEYWORDS.filter((keyword) => !['organic', 'fat', '口味'].includes(keyword)),
   ...EXPIRY_LABELS.keywords,
-  ...parseKeywordList('contains, may contain, store, distributed, see, 公司, 地址'),
+  ...parseKeywordList('contains, may contain, store, distributed, see, price, 公司, 地址, 单价, 总价, 重量'),
 ];
 // "500g" and what follows it
 const QUANTITY = / ?\d[\d.]* ?(?:k?g|ml|l|oz|lb|克|毫升)(?![a-z]).*/i;

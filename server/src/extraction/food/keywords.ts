@@ -7,7 +7,7 @@ export const FOOD_NAMES = parseKeywordList(`
   beans, chicken, beef, pork, lamb, turkey, ham, bacon, sausages, mince, steak, salmon, tuna, fish, prawns, shrimp, tofu,
   salad, spinach, tomatoes, strawberries, blueberries, fruit, juice, water, soda, cola, beer, coffee, tea, oil, pizza,
   sandwich, pie, masala, paneer, snack,
-  牛奶, 鲜奶, 酸奶, 鲜乳, 发酵乳, 奶粉, 奶酪, 豆浆, 豆腐, 鸡蛋, 面包, 麵包, 吐司, 蛋糕, 饼干, 月饼, 薯片, 坚果, 瓜子, 巧克力, 糖果, 方便面,
+  牛奶, 鲜奶, 酸奶, 鲜乳, 发酵乳, 奶粉, 奶酪, 豆浆, 豆腐, 鸡蛋, 面包, 麵包, 吐司, 蛋糕, 饼干, 月饼, 薯片, 脆片, 坚果, 瓜子, 巧克力, 糖果, 方便面,
   挂面, 牛肉, 猪肉, 鸡肉, 火腿, 香肠, 水饺, 汤圆, 罐头, 大米, 面粉, 酱油, 生抽, 陈醋, 辣椒酱, 花生油, 蜂蜜, 果汁, 饮料, 矿泉水, 啤酒, 绿茶,
   红茶, 咖啡, 燕麦, 三明治, 猫粮, 狗粮
 `);
