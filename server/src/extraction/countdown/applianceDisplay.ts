@@ -91,7 +91,9 @@ function readValue(display: Display, panel: Panel): Reading | undefined {
   if (value.type === 'duration') return { durationSec: value.durationSec, isUncertain: false };
   const hasUnit = MINUTES.test(nearbyText);
   if (!hasUnit && /^°/m.test(nearbyText)) return undefined;
-  return { durationSec: value.value * 60, isUncertain: !hasUnit && !(label && isProminent) };
+  // A lone digit is often what remains of a display that was read in part.
+  const isUncertain = !/\d\d/.test(display.line.text) || (!hasUnit && !(label && isProminent));
+  return { durationSec: value.value * 60, isUncertain };
 }
 
 function scoreDisplay({ value, label, isProminent, line }: Display, panel: Panel): number | undefined {

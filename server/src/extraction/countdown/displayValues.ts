@@ -15,15 +15,23 @@ const SEGMENT_DIGITS: Record<string, string> = {
   l: '1',
   '|': '1',
   Z: '2',
+  H: '4',
+  Y: '4',
   S: '5',
   b: '6',
   B: '8',
 };
-// "I:2S": letters that OCR reads for seven-segment digits
-const MISREAD_SEGMENTS = /^(?=.*\d)[\dOoDIl|ZSbB]{1,2}[:.][\dOoDIl|ZSbB]{2}$/;
+const SEGMENT = `[\\d${Object.keys(SEGMENT_DIGITS).join('')}]`;
+// "I:2S", "H7": letters that OCR reads for seven-segment digits
+const MISREAD_SEGMENTS = new RegExp(`^(?=.*\\d)(?:${SEGMENT}{1,2}[:.]${SEGMENT}{2}|${SEGMENT}\\d)$`);
 // "1:25", "01:25:30", "1.25", "1 25", "125", ":45", "1:25 h"
 const DIGIT_GROUPS = /^(\d{0,2})( ?[:;] ?|[.,' -]|)([0-5]\d)(?::([0-5]\d))?(?: ?(?:h|hrs?|min))?$/i;
 const NOISE = /^[^\p{L}\d:|$£€¥+-]{1,3}|[^\p{L}\d°%]{1,3}$/gu;
+
+/** True for a box that holds one or two characters of a display: "25", "1:", "H". */
+export function isDisplayFragment(text: string): boolean {
+  return new RegExp(`^:?${SEGMENT}{1,2}:?$|^:$`).test(text);
+}
 
 /** Parses a text that holds nothing but the value of a display. */
 export function parseDisplayValue(rawText: string): DisplayValue | undefined {

@@ -1,7 +1,7 @@
 import type { TextLine, TextPage } from '../../ocr/TextLine';
 import { findKeyword, hasKeyword } from '../text/keywords';
 import { getHorizontalOverlap, getVerticalOverlap, groupRows } from '../text/layout';
-import { parseDisplayValue, type DisplayValue } from './displayValues';
+import { isDisplayFragment, parseDisplayValue, type DisplayValue } from './displayValues';
 import { END_TIME_LABELS, REMAINING_LABELS } from './keywords';
 
 export interface Display {
@@ -17,6 +17,8 @@ export interface Display {
 
 const MIN_PROMINENT_HEIGHT_RATIO = 1.45;
 const MAX_SPARSE_LINE_COUNT = 3;
+const MAX_DISPLAY_ASPECT_RATIO = 3.5;
+const MAX_CANDIDATE_COUNT = 30;
 /** In heights of the display's digits. */
 const MAX_LABEL_DISTANCE = 1.5;
 const MAX_LABEL_DISTANCE_IN_ROW = 6;
@@ -56,15 +58,12 @@ function parseLine({ text }: TextLine): DisplayValue | undefined {
   return parseDisplayValue(after ?? '') ?? parseDisplayValue(before ?? '');
 }
 
-/** OCR drops a faint colon and boxes the digits on either side of it separately. */
+/** OCR boxes widely spaced digits separately and drops a faint colon, so a merged value is never certain. */
 function mergeSplitDigits(lines: TextLine[]): TextLine[] {
-  const digitRows = groupRows(lines.filter(({ text }) => /^:?\d{1,2}:?$/.test(text))).filter(
-    ({ box, lines: cells }) =>
-      cells.length === 2 &&
-      box.width < box.height * 3.5 &&
-      cells.every((cell) => cell.box.height > box.height * 0.7),
-  );
-  const mergedRows = digitRows.filter(({ text }) => parseDisplayValue(text));
+  const mergedRows = groupRows(lines.filter(({ text }) => isDisplayFragment(text)))
+    .filter(({ box, lines: cells }) => cells.length > 1 && box.width < box.height * MAX_DISPLAY_ASPECT_RATIO)
+    .map((row) => ({ ...row, text: row.text.replaceAll(' ', ''), confidence: 0 }))
+    .filter(({ text }) => parseDisplayValue(text));
   return [...mergedRows, ...lines.filter((line) => !mergedRows.some((row) => row.lines.includes(line)))];
 }
 
@@ -107,10 +106,10 @@ export function listDisplays(page: TextPage): Display[] {
   return lines
     .flatMap((line) => {
       const value = parseLine(line);
-      return value ? describeDisplay(line, value, lines) : [];
+      return value ? { line, value } : [];
     })
-    .sort(
-      (first, second) =>
-        rankDisplay(second) - rankDisplay(first) || second.line.box.height - first.line.box.height,
-    );
+    .sort((first, second) => second.line.box.height - first.line.box.height)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ line, value }) => describeDisplay(line, value, lines))
+    .sort((first, second) => rankDisplay(second) - rankDisplay(first));
 }

@@ -11,6 +11,7 @@ import {
   GENERIC_CODE_LABELS,
   LOGIN_WORDS,
   MISSED_DELIVERY_PHRASES,
+  OTHER_DOCUMENT_WORDS,
   OTHER_NUMBER_LABELS,
   PARCEL_WORDS,
   SPECIFIC_CODE_LABELS,
@@ -126,11 +127,14 @@ function findShelfCodes(messages: Message[], isCode: (token: string) => boolean)
   );
 }
 
+function isAboutParcel(text: string): boolean {
+  return hasKeyword(text, PARCEL_WORDS) || findCarrier(text) !== undefined;
+}
+
 function isAboutCollection(text: string): boolean {
   // A sender's signature, such as 【菜鸟驿站】, also heads its login codes.
   const body = text.replace(SIGNATURE, '');
-  const isAboutParcel = hasKeyword(text, PARCEL_WORDS) || findCarrier(text) !== undefined;
-  return isAboutParcel && (hasKeyword(body, COLLECTION_WORDS) || /[凭憑].{4,50}取/s.test(body));
+  return isAboutParcel(text) && (hasKeyword(body, COLLECTION_WORDS) || /[凭憑].{4,50}取/s.test(body));
 }
 
 /** A thread mixes parcel notices with login codes, so the page's context is not enough for these. */
@@ -165,8 +169,14 @@ function findCardNumbers(page: TextPage, messages: Message[]): FoundCode[] {
 export function findCodes(ocrPage: TextPage, messages: Message[]): FoundCode[] {
   const page = { ...ocrPage, lines: messages.flatMap(({ lines }) => lines) };
   const text = messages.map((message) => message.text).join('\n');
-  const isCollection = isAboutCollection(text);
-  const isStation = hasChinese(text) && (hasKeyword(text, PARCEL_WORDS) || findCarrier(text) !== undefined);
+  // One message of a thread may be a bill; its neighbours then supply their own context.
+  const contextTexts = hasKeyword(text, OTHER_DOCUMENT_WORDS)
+    ? messages
+        .map((message) => message.text)
+        .filter((part) => hasChinese(part) && !hasKeyword(part, OTHER_DOCUMENT_WORDS))
+    : [text];
+  const isCollection = contextTexts.some(isAboutCollection);
+  const isStation = hasChinese(text) && contextTexts.some(isAboutParcel);
 
   const specificCodes = findLabelledCodes(page, messages, SPECIFIC_CODE_LABELS);
   const remainingMessages = messages.filter(
@@ -196,7 +206,9 @@ export function findCodes(ocrPage: TextPage, messages: Message[]): FoundCode[] {
   for (const findByStrategy of strategies) {
     const codes = findByStrategy();
     if (codes.length > 0)
-      return codes.sort((a, b) => messages.indexOf(a.message) - messages.indexOf(b.message));
+      return codes.sort(
+        (first, second) => messages.indexOf(first.message) - messages.indexOf(second.message),
+      );
   }
   return [];
 }

@@ -25,7 +25,8 @@ export const OTHER_NUMBER_LABELS = parseKeywordList(`
   order, order code, order reference, order ref, tracking, tracking code, tracking reference, tracking ref
   parcel number, consignment, article, waybill, barcode, phone, tel, call, postcode, postal code, zip code, zip
   area code, promo code, discount code, voucher code, coupon code, offer code, sort code, gate code, door code
-  building code, ticket collection reference, ticket collection code, booking reference, booking code
+  building code, item code, product code, batch code, error code, auth code, bank code
+  ticket collection reference, ticket collection code, booking reference, booking code
   运单号, 订单号, 单号, 订单编号, 运单编号, 快递编号, 尾号, 电话, 手机, 邮编, 邮政编码, 寄件码, 取票码, 凭证, 柜机编号
 `);
 
@@ -46,6 +47,11 @@ export const MISSED_DELIVERY_PHRASES = parseKeywordList(`
   missed you, something for you, you were out, attempted, tried to deliver, unable to deliver, could not deliver
   couldn't deliver, collect from, collect it, collect your, awaiting collection, ready for collection, ready to collect
   ready for pickup, 通知单, 未妥投
+`);
+
+/** Words of bills and tickets, which print codes and may also mention a delivery or a counter. */
+export const OTHER_DOCUMENT_WORDS = parseKeywordList(`
+  invoice, amount due, due date, account number, boarding, 发票, 账单, 缴费, 取票, 登机
 `);
 
 export const LOGIN_WORDS = parseKeywordList(`

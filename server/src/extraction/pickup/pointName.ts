@@ -39,11 +39,13 @@ const ENGLISH_PHRASE = new RegExp(
     `(?:(?:the|your|our|an?) )?(.{3,90}?)(?=${ENGLISH_END}))`,
   'gi',
 );
+// "3755is now at", "lockers.Enter"
+const LOST_SPACE = /(?<=\d{3})(?=[a-z]{2})|(?<=[a-z][.,])(?=[A-Z][a-z])/g;
 // "10am", "3 days", "Monday"
 const ENGLISH_NON_POINT =
   /^(?:\d{1,2}(?:[:./]\d|\s?(?:[ap]m|days?|hours?|st|nd|rd|th)\b(?! (?:st|ave)))|(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow|today|you\b|any\b)/i;
 // "Your parcel is in a locker", "取件码"
-const SENTENCE_WORD = /\b(?:you|your|is|are|will|code|pin|enter|scan)\b|[您你请码]/i;
+const SENTENCE_WORD = /\b(?:you|your|is|are|will|code|pin|enter|scan)\b|[您你请码已]/i;
 
 function tidyPointName(text: string): string {
   const name = text.replace(/^[\s:,「“"[-]{1,5}|[\s:,.。」”"\]>(-]{1,5}$/g, '');
@@ -78,7 +80,7 @@ function findPhrasePoint(text: string): string | undefined {
     ? Array.from(text.matchAll(CHINESE_PHRASE), ([, name = '']) =>
         name.replace(/^.{0,12}?(?:[凭憑].{3,16}|前)到/, ''),
       ).filter((name) => !CHINESE_NON_POINT.test(name))
-    : Array.from(text.matchAll(ENGLISH_PHRASE), ([, name = '']) => name).filter(
+    : Array.from(text.replace(LOST_SPACE, ' ').matchAll(ENGLISH_PHRASE), ([, name = '']) => name).filter(
         (name) => !ENGLISH_NON_POINT.test(name) && (/[A-Z]/.test(name) || hasKeyword(name, POINT_NOUNS)),
       );
   return names.find((name) => hasKeyword(name, POINT_NOUNS)) ?? names[0];

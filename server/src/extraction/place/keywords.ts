@@ -5,6 +5,7 @@ export const HOURS_HEADINGS = parseKeywordList(`
   hours of operation, operating hours, operation hours, working hours, visiting hours, surgery hours, clinic hours
   library hours, lobby hours, our hours, new hours, summer hours, winter hours, fall hours, spring hours, timings
   营业时间, 开放时间, 办公时间, 工作时间, 服务时间, 开馆时间, 开园时间, 门诊时间, 上班时间, 供餐时间, 就餐时间, 营业中
+  对外营业时间, 对外开放时间, 对外办公时间, 正常营业时间
 `);
 
 /** Words that suggest opening hours, although other signs print them too. */

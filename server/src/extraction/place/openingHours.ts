@@ -5,7 +5,7 @@ import { isSplitShift, type ScheduleToken } from './scheduleTokens';
 import { formatTimeRange } from './timeRanges';
 import { ALL_DAYS, DAY_NAMES } from './weekdays';
 
-export interface OpeningHours {
+interface OpeningHours {
   /** "Mon–Fri 09:00–18:30; Sat 10:00–14:00; Sun closed". With seasons, "Summer: … | Winter: …". */
   text: string;
   isUncertain: boolean;

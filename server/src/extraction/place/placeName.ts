@@ -1,5 +1,5 @@
 import type { TextLine } from '../../ocr/TextLine';
-import { toTitleCase } from '../text/formatText';
+import { getFontSize, isName, tidyName } from '../text/headings';
 import { findKeyword, hasKeyword } from '../text/keywords';
 
 import { listFeatures } from './features';
@@ -7,7 +7,7 @@ import { FEATURE_HEADINGS, HOURS_HEADINGS, NON_NAME_WORDS, OPENING_WORDS } from 
 import { readScheduleTokens } from './scheduleTokens';
 
 const MIN_CONFIDENCE = 0.8;
-const MAX_NAME_LENGTH = 40;
+
 const HEADINGS = [...HOURS_HEADINGS, ...FEATURE_HEADINGS, ...OPENING_WORDS];
 // "Up to two hours"
 const DURATION = /(?:\d|one|two|three|four) ?hours/i;
@@ -19,14 +19,12 @@ function readName(text: string): string | undefined {
     .slice(0, findKeyword(text, HEADINGS)?.start)
     .replace(GREETING, '')
     .replace(/[\s:,-]{1,4}$/, '');
-  const isName =
-    /\p{L}{3}|\p{Script=Han}{2}/u.test(name) &&
-    name.length <= MAX_NAME_LENGTH &&
-    !/^[a-z(*]|\d{4}|@|\.com/.test(name) &&
+  const isPlaceName =
+    isName(name) &&
     !hasKeyword(name, NON_NAME_WORDS) &&
     !DURATION.test(text) &&
     readScheduleTokens(name).length === 0;
-  return isName ? name : undefined;
+  return isPlaceName ? name : undefined;
 }
 
 /** Finds the name of the place: the largest line that is not a heading, hours, a rule or a listed amenity. */
@@ -36,10 +34,8 @@ export function findPlaceName(lines: TextLine[]): { name: string; line: TextLine
       const name = line.confidence >= MIN_CONFIDENCE ? readName(line.text) : undefined;
       // "Harbour Cafe" is a name at the top of a sign or before a heading, and an amenity elsewhere.
       const isTitle = name !== line.text || (index === 0 && !/free|wi-?fi|免费/i.test(name));
-      return name && (isTitle || listFeatures([line]).length === 0)
-        ? [{ name: toTitleCase(name), line }]
-        : [];
+      return name && (isTitle || listFeatures([line]).length === 0) ? [{ name: tidyName(name), line }] : [];
     })
-    .sort((first, second) => second.line.box.height - first.line.box.height);
+    .sort((first, second) => getFontSize(second.line) - getFontSize(first.line));
   return largest;
 }

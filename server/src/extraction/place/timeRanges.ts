@@ -46,7 +46,7 @@ const AFTERNOON_MARK = new RegExp(`${AFTERNOON}|^pm|\\d\\s?p|noon|midday|中午:
 function parseTime(text: string): PrintedTime {
   const digits = text.replace('半', '30').replace(/\D/g, '') || '12';
   const [hourText, minuteText] = digits.length > 2 ? [digits.slice(0, -2), digits.slice(-2)] : [digits, '0'];
-  const minutes = Number(hourText) * 60 + Number(minuteText);
+  const minutes = (Number(hourText) * 60 + Number(minuteText)) % MINUTES_PER_DAY;
   if (MORNING_MARK.test(text) && minutes < HALF_DAY + 60)
     return { minutes: minutes % HALF_DAY, isSettled: true };
   if (AFTERNOON_MARK.test(text)) return { minutes: (minutes % HALF_DAY) + HALF_DAY, isSettled: true };

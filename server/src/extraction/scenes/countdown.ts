@@ -2,7 +2,12 @@ import type { TextPage } from '../../ocr/TextLine';
 import { readApplianceDisplay } from '../countdown/applianceDisplay';
 import { readCookingInstructions } from '../countdown/cookingInstructions';
 import type { CaptureContext, SceneMatch } from '../Scene';
+import { limitPage } from '../text/limitPage';
 
-export default function extractCountdown(page: TextPage, context: CaptureContext): SceneMatch | undefined {
+export default function extractCountdown(
+  fullPage: TextPage,
+  context: CaptureContext,
+): SceneMatch | undefined {
+  const page = limitPage(fullPage);
   return readApplianceDisplay(page, context) ?? readCookingInstructions(page, context);
 }

@@ -8,11 +8,15 @@ import { readMessages, type Message } from '../pickup/messages';
 import { findNamedPoint, findStatedPoint } from '../pickup/pointName';
 import type { SceneMatch } from '../Scene';
 import { findKeywords } from '../text/keywords';
+import { limitPage } from '../text/limitPage';
 
 // A labelled code outranks the deadline and the opening hours that its notice also prints.
 const SCORES: Record<CodeEvidence, number> = { label: 0.95, context: 0.88, doubtful: 0.75, shape: 0.28 };
 const MIN_CERTAIN_CONFIDENCE = 0.85;
 const MAX_ITEM_COUNT = 10;
+// "已到达代收点" says less than the station's name elsewhere on the page.
+const GENERIC_POINT =
+  /^(?:(?:菜鸟|妈妈|快递)?驿站|(?:代收|自提|快递|站|网)点|(?:快递|自提|智能)柜|门店|(?:parcel )?locker|store|shop)$/i;
 // "如已取件请忽略"
 const CONDITION = /(?:[如若]果?您?|\b(?:if|once|after|until|when) [\w ]{0,25})$/i;
 
@@ -57,8 +61,11 @@ function isCodeUncertain({ code, message, evidence }: FoundCode): boolean {
 }
 
 function buildItem(found: FoundCode, codes: FoundCode[], messages: Message[]): RecognizedItemOf<'pickup'> {
-  const pointName =
-    findDetail(found, codes, messages, findStatedPoint) ?? findDetail(found, codes, messages, findNamedPoint);
+  const statedPoint = findDetail(found, codes, messages, findStatedPoint);
+  const isSpecific = statedPoint !== undefined && !GENERIC_POINT.test(statedPoint);
+  const pointName = isSpecific
+    ? statedPoint
+    : (findDetail(found, codes, messages, findNamedPoint) ?? statedPoint);
   return {
     kind: 'pickup',
     fields: {
@@ -70,10 +77,14 @@ function buildItem(found: FoundCode, codes: FoundCode[], messages: Message[]): R
   };
 }
 
-export default function extractPickup(page: TextPage): SceneMatch | undefined {
+export default function extractPickup(fullPage: TextPage): SceneMatch | undefined {
+  const page = limitPage(fullPage);
   const messages = readMessages(page);
   const codes = findCodes(page, messages);
-  const collectedCodes = codes.filter(({ message }) => isCollected(message)).map(({ code }) => code);
+  const collectedMessages = messages.filter(isCollected);
+  const collectedCodes = codes
+    .filter(({ message }) => collectedMessages.includes(message))
+    .map(({ code }) => code);
   const [first, ...others] = codes
     .filter(({ code }, index) => codes.findIndex((found) => found.code === code) === index)
     .filter(({ code }) => !collectedCodes.includes(code))

@@ -15,6 +15,7 @@ import type { SceneMatch } from '../Scene';
 import { hasChinese } from '../text/formatText';
 import { countKeywords, hasKeyword } from '../text/keywords';
 import { getPageText, groupRows } from '../text/layout';
+import { limitPage } from '../text/limitPage';
 
 const SCORES = {
   headedHours: 0.85,
@@ -79,7 +80,8 @@ function scoreAmenities(page: TextPage, featureCount: number): number | undefine
   return isSign && countKeywords(text, DOCUMENT_WORDS) < 2 ? SCORES.amenities : undefined;
 }
 
-export default function extractPlace(page: TextPage): SceneMatch | undefined {
+export default function extractPlace(fullPage: TextPage): SceneMatch | undefined {
+  const page = limitPage(fullPage);
   const text = getPageText(page);
   const tokens = readOwnHoursTokens(page);
   const hours = buildOpeningHours(tokens);

@@ -40,6 +40,8 @@ const DOUBTFUL_DISPLAYS = [
   ['an oven that prints no units', '# 0:35\nBake   Broil', 2100],
   ['a lost colon', '# 125\nCotton   Spin   Rinse', 5100],
   ['digits split at a lost colon', '# 1  25\nCotton   Spin   Rinse', 5100],
+  ['a digit that was boxed alone and read as a letter', 'Dryer\n# H  2\nMinutes remaining', 2520],
+  ['a lone digit', 'Dryer\n# 8\nMinutes remaining', 480],
   ['an end time', 'Cottons   Spin\nEnds at 11:40', 6000],
 ];
 

@@ -99,6 +99,12 @@ describe('Chinese pickup notices', () => {
     );
   });
 
+  it("prefers a station's name to a generic arrival", () => {
+    const item = extractLayout('取件码 4-1-2207\n\n兔喜超市河西店\n\n快件已到达自提点，请及时领取', 'zh-CN');
+
+    assert.equal(item.fields.pointName, '兔喜超市河西店');
+  });
+
   it('skips the login code in a thread', () => {
     const item = extractLayout('【菜鸟】验证码482913，用于登录\n\n【菜鸟】凭3-1-2207到东门驿站取件', 'zh-CN');
 

@@ -28,6 +28,7 @@ const NOTICES = [
   ['a one-time code for a locker', 'Aramex: use OTP 4417 to collect your shipment from Harbour Locker.', '4417', 'Harbour Locker', 'Aramex'],
   ['a conditional mention of collection', 'Reminder: your parcel is waiting at Elm Street Locker. Code 5521. Ignore this if it has been collected.', '5521', 'Elm Street Locker', undefined],
   ['a code beside a promotion', 'Your parcel is at Central Hub. Locker code 8830. Use promo code SAVE20 next time.', '8830', 'Central Hub', undefined],
+  ['a point between lost spaces', 'Yodel: parcel JD0002214455is now at Corner News.Show PIN 3318 to collect it.', '3318', 'Corner News', 'Yodel'],
   ['a counter', 'Amazon: Your package is ready at Hub Counter - Rite Aid. Show this code: 482 913', '482 913', 'Hub Counter - Rite Aid', 'Amazon'],
   ['a code of letters', 'Your parcel is waiting at Quay Lockers. Pickup code: KXWPRT', 'KXWPRT', 'Quay Lockers', undefined],
 ];
@@ -41,6 +42,7 @@ const OTHER_PAGES = [
   ['a code for the driver', 'Your Amazon package arrives today. Give the driver the one-time password 482913.'],
   ['a tracking number', 'Royal Mail\nSomething for you\nCollect from Hove Delivery Office\nReference: AB123456789GB'],
   ['an order number', 'Your order is ready to collect. Show the QR code.\n\nOrder number\n55120984'],
+  ['an invoice for a delivery', 'Invoice\nDelivery to trade counter\nCode 10234\nAmount due 84.00'],
   ['a train booking', 'Collect your tickets at the station\nTicket collection reference: K7M2P9XA'],
   ['a date with hyphens', '10-3-2027'],
 ];
