@@ -1,0 +1,36 @@
+import type { ComponentType } from 'react';
+import type { Recognizer } from '../api/Recognizer';
+import type { Settings } from '../domain/settings';
+import type { BackupFiles } from './backup/BackupFiles';
+import type { DateTimePickerProps } from './DateTimePicker';
+import type { Feedback } from './feedback';
+import type { Locator } from './locator';
+import type { PhotoFiles } from './PhotoFiles';
+import type { Region } from './region';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+type Unsubscribe = () => void;
+
+/** Everything that the app needs from the device and the backend. An entry point hands it to `Root`. */
+export interface Services {
+  storage: KeyValueStorage;
+  photoFiles: PhotoFiles;
+  backupFiles: BackupFiles;
+  recognizer: Recognizer;
+  locator: Locator;
+  feedback: Feedback;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Resolves with the chosen image's URI, or undefined when the user cancels. */
+  pickPhoto(): Promise<string | undefined>;
+  /** Reports the current state, then each change. */
+  watchNetwork(onChange: (isOnline: boolean) => void): Unsubscribe;
+  watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
+  getRegion(): Region;
+  /** Applies the theme to what the system draws: keyboards, pickers and the share sheet. */
+  applyNativeTheme(theme: Settings['theme']): void;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): () => void;
+  copyText(text: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  createId(): string;
+}

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { Appearance, Linking } from 'react-native';
+import { createHttpRecognizer } from '../api/createHttpRecognizer';
+import { deviceBackupFiles } from './backup/deviceBackupFiles';
+import { DateTimePicker } from './DateTimePicker';
+import { devicePhotoFiles } from './devicePhotoFiles';
+import { createDeviceFeedback } from './feedback';
+import { keepScreenAwake } from './keepScreenAwake';
+import { deviceLocator } from './locator';
+import { pickPhoto } from './pickPhoto';
+import { getRegion } from './region';
+import type { Services } from './Services';
+import { watchForeground } from './watchForeground';
+import { watchNetwork } from './watchNetwork';
+
+export function createDeviceServices(backendUrl: string): Services {
+  return {
+    storage: AsyncStorage,
+    photoFiles: devicePhotoFiles,
+    backupFiles: deviceBackupFiles,
+    recognizer: createHttpRecognizer(backendUrl),
+    locator: deviceLocator,
+    feedback: createDeviceFeedback(),
+    DateTimePicker,
+    pickPhoto,
+    watchNetwork,
+    watchForeground,
+    getRegion,
+    keepScreenAwake,
+    applyNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    copyText: async (text) => {
+      await setStringAsync(text);
+    },
+    openSystemSettings: () => Linking.openSettings(),
+    createId: randomUUID,
+  };
+}
