@@ -20,7 +20,7 @@ export type RecordStores = { [Name in CollectionName]: RecordStore<RecordOf<Name
   settings: RecordStore<Settings>;
 };
 
-function createRecordStore<T extends { id: string }>(): RecordStore<T> {
+export function createRecordStore<T extends { id: string }>(): RecordStore<T> {
   return createStore<RecordState<T>>((set, get) => ({
     records: [],
 

@@ -1,0 +1,31 @@
+import { ITEM_COLLECTIONS } from '../domain/recordRef';
+import type { CollectionName, RecordOf } from '../domain/records';
+import type { Stores } from './createStores';
+import type { RecordStore, RecordStores } from './recordStore';
+
+export function getRecordStore<Name extends CollectionName>(
+  stores: RecordStores,
+  name: Name,
+): RecordStore<RecordOf<Name>> {
+  const collections: { [Key in CollectionName]: RecordStore<RecordOf<Key>> } = stores;
+  return collections[name];
+}
+
+export function findRecord<Name extends CollectionName>(
+  stores: RecordStores,
+  name: Name,
+  id: string,
+): RecordOf<Name> | undefined {
+  return getRecordStore(stores, name)
+    .getState()
+    .records.find((record) => record.id === id);
+}
+
+export async function removePhotoIfUnreferenced(stores: Stores, photoUri: string): Promise<void> {
+  const isReferenced = ITEM_COLLECTIONS.some((name) =>
+    stores[name].getState().records.some((record) => record.photoUri === photoUri),
+  );
+  if (isReferenced) return;
+  // If the deletion is not stored, the record returns at the next launch and needs its photo.
+  if (await stores.persistence.getState().flush()) await stores.services.photoFiles.remove(photoUri);
+}

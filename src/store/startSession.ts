@@ -1,0 +1,22 @@
+import type { Stores } from './createStores';
+
+/** Loads the records and follows the device, until the returned function is called. */
+export function startSession(stores: Stores): () => void {
+  const { services, device, persistence, location } = stores;
+  void persistence.getState().load();
+  void location.getState().refreshAccess();
+  services.photoFiles.sweepCache();
+
+  const stopDeviceWatch = device.getState().watch();
+  const stopForegroundWatch = device.subscribe(({ isForeground }, previous) => {
+    if (isForeground === previous.isForeground) return;
+    // The user can change the permission while away, and the system can end a background app unannounced.
+    if (isForeground) void location.getState().refreshAccess();
+    else void persistence.getState().flush();
+  });
+
+  return () => {
+    stopDeviceWatch();
+    stopForegroundWatch();
+  };
+}
