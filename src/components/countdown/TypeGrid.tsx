@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { CountdownType } from '../../domain/records';
+import { useCountdownTypes } from '../../hooks/useCountdownTypes';
+import { useTranslation } from '../../hooks/useTranslation';
+import { RADIUS, SPACING } from '../../theme/spacing';
+import { createThemedStyles } from '../../theme/useTheme';
+import { Button } from '../ui/Button';
+import { Emoji } from '../ui/Emoji';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface TypeGridProps {
+  selectedTypeId: string;
+  onSelect(type: CountdownType): void;
+}
+
+export function TypeGrid({ selectedTypeId, onSelect }: TypeGridProps): ReactElement {
+  const t = useTranslation();
+  const styles = useStyles();
+  const types = useCountdownTypes();
+  const editableType = types.find(({ id, builtIn }) => id === selectedTypeId && !builtIn);
+
+  return (
+    <View>
+      <View style={styles.grid}>
+        {types.map((type) => (
+          <View key={type.id} style={styles.cell}>
+            <Touchable
+              role="radio"
+              aria-checked={type.id === selectedTypeId}
+              aria-label={type.name}
+              onPress={() => onSelect(type)}
+              style={[styles.tile, type.id === selectedTypeId && styles.selectedTile]}
+            >
+              <Emoji emoji={type.emoji} size={28} />
+              <Text variant="captionStrong" align="center" numberOfLines={2}>
+                {type.name}
+              </Text>
+            </Touchable>
+          </View>
+        ))}
+        <View style={styles.cell}>
+          <Touchable onPress={() => router.push('/countdown-type')} style={[styles.tile, styles.newTile]}>
+            <Icon name="add" size={30} color="textMuted" />
+            <Text variant="captionStrong" color="textMuted" align="center">
+              {t('countdown.newType')}
+            </Text>
+          </Touchable>
+        </View>
+      </View>
+      {editableType && (
+        <Button
+          variant="link"
+          size="small"
+          icon="create-outline"
+          label={t('countdown.editNamedType', { name: editableType.name })}
+          onPress={() => router.push({ pathname: '/countdown-type', params: { id: editableType.id } })}
+          style={styles.editButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { width: '33.33%', padding: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    minHeight: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedTile: {
+    borderColor: colors.accent,
+    backgroundColor: colors.selection,
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+  },
+  newTile: { borderStyle: 'dashed', borderColor: colors.textMuted, backgroundColor: colors.background },
+  editButton: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
+}));
