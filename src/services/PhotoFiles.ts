@@ -5,7 +5,7 @@
 export interface PhotoFiles {
   /** Writes a scaled JPEG without metadata to the cache directory and returns its `cacheUri`. */
   prepareCapture(sourceUri: string): Promise<string>;
-  /** Deletes the captures of earlier sessions. */
+  /** Deletes the captures and backup files of earlier sessions. */
   sweepCache(): void;
   copyFromCache(cacheUri: string, photoUri: string): Promise<void>;
   /** Returns a URI that an image view can load, or undefined when the file is missing. */

@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFiles } from './PhotoFiles';
 import { scalePhoto } from './scalePhoto';
 
-// The cache directories that expo-camera, expo-image-picker and expo-image-manipulator write to.
-const CAPTURE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+// The cache directories that Expo's camera, pickers and image manipulator, and the backup export, write to.
+const CACHE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Backup'];
 
 function getSavedFile(photoUri: string): File {
   return new File(Paths.document, photoUri);
@@ -19,7 +19,7 @@ export const devicePhotoFiles: PhotoFiles = {
   prepareCapture: scalePhoto,
 
   sweepCache() {
-    for (const name of CAPTURE_DIRECTORY_NAMES) {
+    for (const name of CACHE_DIRECTORY_NAMES) {
       const directory = new Directory(Paths.cache, name);
       if (directory.exists) directory.delete();
     }

@@ -13,6 +13,7 @@ const DATE_STYLES = {
   /** 10 Mar 2027 */
   withYear: { day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long' },
+  shortMonth: { month: 'short' },
   year: { year: 'numeric' },
   weekday: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },

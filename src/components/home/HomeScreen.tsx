@@ -8,6 +8,8 @@ import { useCountdownTypes } from '../../hooks/useCountdownTypes';
 import { useRecords } from '../../hooks/useRecords';
 import { useFormatter, useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
+import { TodoSection } from '../reminder/TodoSection';
+import { UpcomingSection } from '../reminder/UpcomingSection';
 import { IconButton } from '../ui/IconButton';
 import { TabScreen, useTabContentStyle } from '../ui/TabScreen';
 import { EmptyHome } from './EmptyHome';
@@ -47,6 +49,8 @@ export function HomeScreen(): ReactElement {
         {hasContent ? (
           <>
             <RunningCountdowns />
+            <TodoSection />
+            <UpcomingSection />
             <HabitsSection />
           </>
         ) : (

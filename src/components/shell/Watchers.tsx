@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CountdownWatcher } from '../countdown/CountdownWatcher';
+import { DueReminderWatcher } from '../reminder/DueReminderWatcher';
 import { StorageWatcher } from './StorageWatcher';
 
 /** Components that draw nothing themselves, and raise a banner or sheet over any screen. */
@@ -8,6 +9,7 @@ export function Watchers(): ReactElement {
     <>
       <StorageWatcher />
       <CountdownWatcher />
+      <DueReminderWatcher />
     </>
   );
 }

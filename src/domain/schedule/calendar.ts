@@ -1,0 +1,30 @@
+import { addDaysToDate, addMonthsToDate, countDaysBetween, getWeekdayIndex } from '../localDate';
+
+export const SCHEDULE_VIEWS = ['day', 'week', 'month'] as const;
+export type ScheduleView = (typeof SCHEDULE_VIEWS)[number];
+
+const DAYS_PER_WEEK = 7;
+
+function getWeekStart(date: string, firstWeekdayIndex: number): string {
+  return addDaysToDate(date, -((getWeekdayIndex(date) - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+}
+
+/** The rows of the calendar card: the week of `date`, or in the month view every week of its month. */
+export function listVisibleWeeks(view: ScheduleView, date: string, firstWeekdayIndex: number): string[][] {
+  const monthStart = `${date.slice(0, 7)}-01`;
+  const monthEnd = addDaysToDate(addMonthsToDate(monthStart, 1), -1);
+  const firstDate = getWeekStart(view === 'month' ? monthStart : date, firstWeekdayIndex);
+  const weekCount =
+    view === 'month' ? Math.floor(countDaysBetween(firstDate, monthEnd) / DAYS_PER_WEEK) + 1 : 1;
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) =>
+      addDaysToDate(firstDate, weekIndex * DAYS_PER_WEEK + dayIndex),
+    ),
+  );
+}
+
+/** Moves the selected date by one day, week or month. */
+export function stepDate(view: ScheduleView, date: string, direction: 1 | -1): string {
+  if (view === 'month') return addMonthsToDate(date, direction);
+  return addDaysToDate(date, view === 'week' ? direction * DAYS_PER_WEEK : direction);
+}
