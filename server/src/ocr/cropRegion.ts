@@ -1,5 +1,5 @@
 import type { RgbImage } from './decodeImage';
-import type { Region } from './geometry';
+import { getCurveOffset, interpolate, type Region } from './geometry';
 import type { PlanarImage } from './models';
 
 export const CROP_HEIGHT = 48;
@@ -18,18 +18,18 @@ export function cropRegion(image: RgbImage, region: Region, width: number): Plan
   const planeSize = width * CROP_HEIGHT;
   const data = new Float32Array(3 * planeSize).fill(-1);
 
-  for (let row = 0; row < rowCount; row++) {
-    const across = ((row + 0.5) / rowCount - 0.5) * region.height;
-    const rowStart = Math.floor(row / factor) * width;
-    for (let column = 0; column < columnCount; column++) {
-      const along = ((column + 0.5) / columnCount - 0.5) * region.width;
+  for (let column = 0; column < columnCount; column++) {
+    const along = ((column + 0.5) / columnCount - 0.5) * region.width;
+    const curveOffset = getCurveOffset(region, along);
+    for (let row = 0; row < rowCount; row++) {
+      const across = curveOffset + ((row + 0.5) / rowCount - 0.5) * region.height;
       const x = Math.max(0, Math.min(imageWidth - 1, region.center.x + along * cos - across * sin - 0.5));
       const y = Math.max(0, Math.min(imageHeight - 1, region.center.y + along * sin + across * cos - 0.5));
       const left = Math.floor(x);
       const top = Math.floor(y);
       const rightWeight = x - left;
       const bottomWeight = y - top;
-      let outputIndex = rowStart + Math.floor(column / factor);
+      let outputIndex = Math.floor(row / factor) * width + Math.floor(column / factor);
 
       for (let channel = 2; channel >= 0; channel--, outputIndex += planeSize) {
         const upperIndex = 3 * (top * imageWidth + left) + channel;
@@ -41,8 +41,4 @@ export function cropRegion(image: RgbImage, region: Region, width: number): Plan
     }
   }
   return { data, width, height: CROP_HEIGHT };
-}
-
-function interpolate(start: number, end: number, weight: number): number {
-  return start + (end - start) * weight;
 }

@@ -70,7 +70,14 @@ export async function decodeImage(bytes: Uint8Array): Promise<RgbImage | undefin
   ).catch(() => undefined);
 }
 
+function openPixels({ data, width, height }: RgbImage): Sharp {
+  return sharp(data, { raw: { width, height, channels: 3 } });
+}
+
 export function resizeImage(image: RgbImage, width: number, height: number): Promise<RgbImage> {
-  const raw = { width: image.width, height: image.height, channels: 3 } as const;
-  return readPixels(sharp(image.data, { raw }).resize(width, height, { fit: 'fill' }));
+  return readPixels(openPixels(image).resize(width, height, { fit: 'fill' }));
+}
+
+export function rotateImage(image: RgbImage, clockwiseDegrees: number): Promise<RgbImage> {
+  return readPixels(openPixels(image).rotate(clockwiseDegrees));
 }

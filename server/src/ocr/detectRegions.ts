@@ -1,6 +1,7 @@
 import { resizeImage, type RgbImage } from './decodeImage';
-import { findComponents } from './findComponents';
-import { fitRegion, getArea, type Region } from './geometry';
+import { findComponents, type Component } from './findComponents';
+import { fitRegion } from './fitRegion';
+import { getArea, getCurveOffset, type Point, type Region } from './geometry';
 import type { OcrModels, PlanarImage } from './models';
 
 const DETECTOR_STRIDE = 32;
@@ -30,30 +31,43 @@ function normalizeImage({ data: pixels, width, height }: RgbImage): PlanarImage 
   return { data, width, height };
 }
 
-/** The detector is trained to mark a shrunken core of each line; this restores the margin. */
-function unclipRegion(region: Region): Region {
-  const margin = (getArea(region) * UNCLIP_RATIO) / (region.width + region.height);
-  return { ...region, width: region.width + margin, height: region.height + margin };
+function isTextComponent({ pixelCount, meanProbability }: Component): boolean {
+  return pixelCount >= MIN_PIXEL_COUNT && meanProbability >= MIN_MEAN_PROBABILITY;
 }
 
-/** Returns the text regions of `image`, largest first, detected with its long side scaled to `size`. */
-export async function detectRegions(models: OcrModels, image: RgbImage, size: number): Promise<Region[]> {
-  const scale = Math.min(MAX_UPSCALE, size / Math.max(image.width, image.height));
+/** Adds `margin` to the width and the height, and keeps the curve where it was. */
+function expandRegion(region: Region, margin: number): Region {
+  const width = region.width + margin;
+  const curve = region.curve?.map((_, index, { length }) =>
+    getCurveOffset(region, ((index + 0.5) / length - 0.5) * width),
+  );
+  return { ...region, width, height: region.height + margin, curve };
+}
+
+function toLineRegion({ outline, pixelCount }: Component, scale: Point): Region {
+  const points = outline.map(({ x, y }) => ({ x: x * scale.x, y: y * scale.y }));
+  const core = expandRegion(fitRegion(points, pixelCount * scale.x * scale.y), scale.y);
+  // The detector is trained to mark a shrunken core of each line.
+  return expandRegion(core, (UNCLIP_RATIO * getArea(core)) / (core.width + core.height));
+}
+
+/** Returns the text regions of `image`, largest first, detected at about `pixelCount` pixels. */
+export async function detectRegions(
+  models: OcrModels,
+  image: RgbImage,
+  pixelCount: number,
+): Promise<Region[]> {
+  const scale = Math.min(MAX_UPSCALE, Math.sqrt(pixelCount / getArea(image)));
   const scaleToStride = (length: number): number =>
     Math.max(1, Math.round((length * scale) / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
   const input = normalizeImage(
     await resizeImage(image, scaleToStride(image.width), scaleToStride(image.height)),
   );
-  const scaleX = image.width / input.width;
-  const scaleY = image.height / input.height;
 
   return findComponents(await models.detect(input), input.width)
-    .filter(
-      ({ pixelCount, meanProbability }) =>
-        pixelCount >= MIN_PIXEL_COUNT && meanProbability >= MIN_MEAN_PROBABILITY,
-    )
-    .map(({ outline }) =>
-      unclipRegion(fitRegion(outline.map(({ x, y }) => ({ x: x * scaleX, y: y * scaleY })))),
+    .filter(isTextComponent)
+    .map((component) =>
+      toLineRegion(component, { x: image.width / input.width, y: image.height / input.height }),
     )
     .sort((a, b) => getArea(b) - getArea(a))
     .slice(0, MAX_REGION_COUNT);

@@ -1,7 +1,7 @@
 import type { Point } from './geometry';
 
 export interface Component {
-  /** The corners of each horizontal run of pixels; their convex hull is the component's. */
+  /** The centers of the pixels on the component's edge. */
   outline: Point[];
   pixelCount: number;
   meanProbability: number;
@@ -9,42 +9,38 @@ export interface Component {
 
 const TEXT_PIXEL_THRESHOLD = 0.3;
 
-/** Scanline flood fill from `seedIndex`. Sets the visited pixels of `probabilities` to 0. */
-function takeComponent(probabilities: Float32Array, width: number, seedIndex: number): Component {
+/** Returns the 4-connected areas of text pixels in a probability map with rows of `width`. */
+export function findComponents(probabilities: Float32Array, width: number): Component[] {
+  const isVisited = new Uint8Array(probabilities.length);
   const isText = (index: number): boolean => (probabilities[index] ?? 0) > TEXT_PIXEL_THRESHOLD;
-  const outline: Point[] = [];
-  const pendingIndexes = [seedIndex];
-  let pixelCount = 0;
-  let probabilitySum = 0;
 
-  for (let index = pendingIndexes.pop(); index !== undefined; index = pendingIndexes.pop()) {
-    if (!isText(index)) continue;
-    const y = Math.floor(index / width);
-    const rowStart = y * width;
-    let start = index;
-    let end = index + 1;
-    while (start > rowStart && isText(start - 1)) start--;
-    while (end < rowStart + width && isText(end)) end++;
-
-    for (let runIndex = start; runIndex < end; runIndex++) {
-      probabilitySum += probabilities[runIndex] ?? 0;
-      probabilities[runIndex] = 0;
-      if (isText(runIndex - width)) pendingIndexes.push(runIndex - width);
-      if (isText(runIndex + width)) pendingIndexes.push(runIndex + width);
+  function fillComponent(seedIndex: number): Component {
+    const outline: Point[] = [];
+    const indexes = [seedIndex];
+    let probabilitySum = 0;
+    isVisited[seedIndex] = 1;
+    // The iteration also covers the indexes that it appends.
+    for (const index of indexes) {
+      const x = index % width;
+      const neighbors = [
+        index - width,
+        index + width,
+        x > 0 ? index - 1 : -1,
+        x < width - 1 ? index + 1 : -1,
+      ].filter(isText);
+      if (neighbors.length < 4) outline.push({ x: x + 0.5, y: Math.floor(index / width) + 0.5 });
+      probabilitySum += probabilities[index] ?? 0;
+      for (const neighbor of neighbors) {
+        if (!isVisited[neighbor]) indexes.push(neighbor);
+        isVisited[neighbor] = 1;
+      }
     }
-    pixelCount += end - start;
-    for (const x of [start - rowStart, end - rowStart]) outline.push({ x, y }, { x, y: y + 1 });
+    return { outline, pixelCount: indexes.length, meanProbability: probabilitySum / indexes.length };
   }
-  return { outline, pixelCount, meanProbability: probabilitySum / pixelCount };
-}
 
-/** Returns the connected areas of text pixels in a probability map with rows of `width`. */
-export function findComponents(probabilityMap: Float32Array, width: number): Component[] {
-  const unvisited = probabilityMap.slice();
   const components: Component[] = [];
-  for (let index = 0; index < unvisited.length; index++) {
-    if ((unvisited[index] ?? 0) > TEXT_PIXEL_THRESHOLD)
-      components.push(takeComponent(unvisited, width, index));
+  for (let index = 0; index < probabilities.length; index++) {
+    if (isText(index) && !isVisited[index]) components.push(fillComponent(index));
   }
   return components;
 }

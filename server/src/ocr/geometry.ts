@@ -3,15 +3,28 @@ export interface Point {
   y: number;
 }
 
-/** A rotated rectangle. `width` runs along the reading direction, `angle` radians clockwise from the x axis. */
-export interface Region {
-  center: Point;
+export interface Size {
   width: number;
   height: number;
-  angle: number;
 }
 
-const QUARTER_TURN = Math.PI / 2;
+/** A rotated rectangle. `width` runs along the reading direction, `angle` radians clockwise from the x axis. */
+export interface Region extends Size {
+  center: Point;
+  angle: number;
+  /** For a curved line: its displacement across the reading direction, at the middles of equal slices. */
+  curve?: number[];
+}
+
+export const QUARTER_TURN = Math.PI / 2;
+
+export function getArea({ width, height }: Size): number {
+  return width * height;
+}
+
+export function interpolate(start: number, end: number, weight: number): number {
+  return start + (end - start) * weight;
+}
 
 export function rotatePoint({ x, y }: Point, angle: number): Point {
   const cos = Math.cos(angle);
@@ -19,12 +32,35 @@ export function rotatePoint({ x, y }: Point, angle: number): Point {
   return { x: x * cos - y * sin, y: x * sin + y * cos };
 }
 
-/** Returns the same pixels with the reading direction advanced clockwise. */
-export function turnRegion(region: Region, quarterTurns: number): Region {
-  const angle = region.angle + quarterTurns * QUARTER_TURN;
-  return quarterTurns % 2 === 0
-    ? { ...region, angle }
-    : { ...region, angle, width: region.height, height: region.width };
+/** Returns `point` relative to the region's center, with x along the reading direction. */
+export function toRegionCoordinates(point: Point, { center, angle }: Region): Point {
+  return rotatePoint({ x: point.x - center.x, y: point.y - center.y }, -angle);
+}
+
+/** Returns the curve's displacement at `along` pixels from the region's center. */
+export function getCurveOffset({ curve = [], width }: Region, along: number): number {
+  const position = (along / width + 0.5) * curve.length - 0.5;
+  const index = Math.max(0, Math.min(curve.length - 2, Math.floor(position)));
+  return interpolate(curve[index] ?? 0, curve[index + 1] ?? 0, position - index);
+}
+
+export function containsPoint(region: Region, point: Point): boolean {
+  const { x, y } = toRegionCoordinates(point, region);
+  return Math.abs(x) < region.width / 2 && Math.abs(y - getCurveOffset(region, x)) < region.height / 2;
+}
+
+/** Returns the same pixels, read in the opposite direction. */
+export function flipRegion(region: Region): Region {
+  return {
+    ...region,
+    angle: region.angle + Math.PI,
+    curve: region.curve?.toReversed().map((offset) => -offset),
+  };
+}
+
+/** Returns the same rectangle, read a quarter turn further clockwise. */
+export function turnRegion({ center, width, height, angle }: Region): Region {
+  return { center, width: height, height: width, angle: angle + QUARTER_TURN };
 }
 
 /** Returns the smallest region at `angle` that contains `points`. */
@@ -35,40 +71,4 @@ export function enclosePoints(points: Point[], angle: number): Region {
   const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
   const center = rotatePoint({ x: (left + right) / 2, y: (top + bottom) / 2 }, angle);
   return { center, width: right - left, height: bottom - top, angle };
-}
-
-function isConvexTurn(first: Point | undefined, second: Point | undefined, third: Point): boolean {
-  if (!first || !second) return true;
-  return (second.x - first.x) * (third.y - first.y) > (second.y - first.y) * (third.x - first.x);
-}
-
-function buildHullChain(sortedPoints: Point[]): Point[] {
-  const chain: Point[] = [];
-  for (const point of sortedPoints) {
-    while (!isConvexTurn(chain.at(-2), chain.at(-1), point)) chain.pop();
-    chain.push(point);
-  }
-  return chain.slice(0, -1);
-}
-
-/** Andrew's monotone chain. */
-function computeConvexHull(points: Point[]): Point[] {
-  const sortedPoints = points.toSorted((a, b) => a.x - b.x || a.y - b.y);
-  return [...buildHullChain(sortedPoints), ...buildHullChain(sortedPoints.toReversed())];
-}
-
-export function getArea({ width, height }: { width: number; height: number }): number {
-  return width * height;
-}
-
-/** Returns the minimum-area region around `points`, at an angle within 45° of horizontal. */
-export function fitRegion(points: Point[]): Region {
-  const hull = computeConvexHull(points);
-  // One side of the minimum-area rectangle lies along a hull edge.
-  const candidates = hull.map((point, index) => {
-    const previous = hull.at(index - 1) ?? point;
-    const edgeAngle = Math.atan2(point.y - previous.y, point.x - previous.x);
-    return enclosePoints(hull, edgeAngle - Math.round(edgeAngle / QUARTER_TURN) * QUARTER_TURN);
-  });
-  return candidates.reduce((best, candidate) => (getArea(candidate) < getArea(best) ? candidate : best));
 }

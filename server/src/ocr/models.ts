@@ -24,6 +24,8 @@ async function loadModel(modelPath: string, threadCount: number): Promise<Model>
   const session = await InferenceSession.create(modelPath, {
     intraOpNumThreads: threadCount,
     logSeverityLevel: 3,
+    // Input sizes vary, and each size's pattern would reserve a further block of memory.
+    enableMemPattern: false,
     // A spinning thread takes its core from the other OCR processes.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

@@ -7,7 +7,7 @@ import type { ReadingOptions } from './readRegion';
 export interface OcrTasks {
   /** Resolves to undefined when the pixel data is truncated or corrupt. */
   decodeImage(bytes: Uint8Array): Promise<RgbImage | undefined>;
-  detectRegions(image: RgbImage, size: number): Promise<Region[]>;
+  detectRegions(image: RgbImage, pixelCount: number): Promise<Region[]>;
   readRegion(image: RgbImage, region: Region, options: ReadingOptions): Promise<Reading>;
 }
 

@@ -3,7 +3,7 @@ import { decodeCtc, type Reading } from './decodeCtc';
 import type { RgbImage } from './decodeImage';
 import type { Region } from './geometry';
 import type { OcrModels } from './models';
-import { suppressUnlitSegments } from './suppressUnlitSegments';
+import { thickenStrokes, type StrokeGrowth } from './thickenStrokes';
 
 export interface RegionReading extends Reading {
   region: Region;
@@ -11,7 +11,7 @@ export interface RegionReading extends Reading {
 
 export interface ReadingOptions {
   widthScale?: number;
-  suppressesFaintStrokes?: boolean;
+  strokeGrowth?: StrokeGrowth;
 }
 
 export type RegionReader = (region: Region, options?: ReadingOptions) => Promise<RegionReading>;
@@ -24,7 +24,7 @@ export async function readRegion(
   models: OcrModels,
   image: RgbImage,
   region: Region,
-  { widthScale = 1, suppressesFaintStrokes }: ReadingOptions,
+  { widthScale = 1, strokeGrowth }: ReadingOptions,
 ): Promise<Reading> {
   const naturalWidth = (CROP_HEIGHT * widthScale * region.width) / region.height;
   const stepCount = Math.min(
@@ -33,7 +33,7 @@ export async function readRegion(
   );
   const crop = cropRegion(image, region, stepCount * RECOGNIZER_STRIDE);
   return decodeCtc(
-    await models.recognize(suppressesFaintStrokes ? suppressUnlitSegments(crop) : crop),
+    await models.recognize(strokeGrowth ? thickenStrokes(crop, strokeGrowth) : crop),
     models.alphabet,
   );
 }

@@ -1,67 +1,74 @@
-import { turnRegion } from './geometry';
-import type { ReadingOptions, RegionReader, RegionReading } from './readRegion';
+import { flipRegion } from './geometry';
+import type { RegionReader, RegionReading } from './readRegion';
 
 const LEGIBLE_CONFIDENCE = 0.8;
+const FLIPPED_CONFIDENCE_MARGIN = 0.1;
 const CERTAIN_CONFIDENCE = 0.97;
 const MAX_FLIPPED_LINE_COUNT = 8;
 const MAX_NUMERIC_LINE_COUNT = 4;
-const MAX_NUMERIC_LINE_LENGTH = 40;
+const MAX_NUMERIC_LINE_LENGTH = 50;
 
-// Stretching separates condensed inkjet print.
-const NUMERIC_READING_OPTIONS: ReadingOptions[] = [{ widthScale: 1.6 }, { suppressesFaintStrokes: true }];
+// Smaller characters merge the dots of an inkjet stamp; wider ones separate condensed print and displays.
+const DOT_MATRIX_HEIGHT_SCALE = 1.4;
+const DOT_MATRIX_OPTIONS = { strokeGrowth: { x: 1, y: 1 } };
+const SEGMENT_OPTIONS = { widthScale: 1.4, strokeGrowth: { x: 0, y: 1 } };
 
-function countCharacters({ text }: RegionReading): number {
+export function countCharacters({ text }: RegionReading): number {
   return text.replaceAll(' ', '').length;
 }
 
-function selectTallest(lines: RegionReading[], count: number): RegionReading[] {
-  return lines.toSorted((a, b) => b.region.height - a.region.height).slice(0, count);
+/** Returns `lines` with the `count` tallest that satisfy `isCandidate` replaced by their `reread` result. */
+function rereadTallest(
+  lines: RegionReading[],
+  count: number,
+  isCandidate: (line: RegionReading) => boolean,
+  reread: (line: RegionReading) => Promise<RegionReading>,
+): Promise<RegionReading[]> {
+  const candidates = lines
+    .filter(isCandidate)
+    .sort((a, b) => b.region.height - a.region.height)
+    .slice(0, count);
+  return Promise.all(lines.map((line) => (candidates.includes(line) ? reread(line) : line)));
 }
 
-/** A date stamp is often printed upside down relative to the rest of its packet. */
+function isIllegibleLine({ confidence, region }: RegionReading): boolean {
+  return confidence < LEGIBLE_CONFIDENCE && region.width > 2 * region.height;
+}
+
+/** A date stamp is often printed sideways or upside down relative to the rest of its packet. */
 export function rereadFlippedLines(
   readRegion: RegionReader,
   lines: RegionReading[],
 ): Promise<RegionReading[]> {
-  const candidates = selectTallest(
-    lines.filter(
-      ({ confidence, region }) => confidence < LEGIBLE_CONFIDENCE && region.width > 2 * region.height,
-    ),
-    MAX_FLIPPED_LINE_COUNT,
-  );
-  return Promise.all(
-    lines.map(async (line) => {
-      if (!candidates.includes(line)) return line;
-      const flipped = await readRegion(turnRegion(line.region, 2));
-      const isBetter =
-        flipped.confidence > Math.max(LEGIBLE_CONFIDENCE, line.confidence + 0.1) &&
-        countCharacters(flipped) >= countCharacters(line);
-      return isBetter ? flipped : line;
-    }),
-  );
+  return rereadTallest(lines, MAX_FLIPPED_LINE_COUNT, isIllegibleLine, async (line) => {
+    const flipped = await readRegion(flipRegion(line.region));
+    const isBetter =
+      flipped.confidence > Math.max(LEGIBLE_CONFIDENCE, line.confidence + FLIPPED_CONFIDENCE_MARGIN) &&
+      countCharacters(flipped) >= countCharacters(line);
+    return isBetter ? flipped : line;
+  });
 }
 
-/** Replaces each doubtful short line of digits with the most confident of several readings. */
+function isDoubtfulNumber({ confidence, digitConfidence, text }: RegionReading): boolean {
+  const isDoubtful = confidence < CERTAIN_CONFIDENCE || digitConfidence < LEGIBLE_CONFIDENCE;
+  return isDoubtful && text.length <= MAX_NUMERIC_LINE_LENGTH && /\d\D*\d/.test(text);
+}
+
+/** Replaces each doubtful line with digits by the most confident of three readings. */
 export function rereadNumericLines(
   readRegion: RegionReader,
   lines: RegionReading[],
 ): Promise<RegionReading[]> {
-  const candidates = selectTallest(
-    lines.filter(
-      ({ confidence, text }) =>
-        confidence < CERTAIN_CONFIDENCE && text.length <= MAX_NUMERIC_LINE_LENGTH && /\d\D*\d/.test(text),
-    ),
-    MAX_NUMERIC_LINE_COUNT,
-  );
-  return Promise.all(
-    lines.map(async (line) => {
-      if (!candidates.includes(line)) return line;
-      const readings = await Promise.all(
-        NUMERIC_READING_OPTIONS.map((options) => readRegion(line.region, options)),
-      );
-      return readings
-        .filter((reading) => countCharacters(reading) >= countCharacters(line))
-        .reduce((best, reading) => (reading.confidence > best.confidence ? reading : best), line);
-    }),
-  );
+  return rereadTallest(lines, MAX_NUMERIC_LINE_COUNT, isDoubtfulNumber, async (line) => {
+    const { region } = line;
+    const readings = await Promise.all([
+      readRegion({ ...region, height: region.height * DOT_MATRIX_HEIGHT_SCALE }, DOT_MATRIX_OPTIONS),
+      readRegion(region, SEGMENT_OPTIONS),
+    ]);
+    // A reading that skips its hardest character has a higher mean confidence.
+    const best = readings
+      .filter((reading) => countCharacters(reading) >= countCharacters(line))
+      .reduce((first, second) => (second.confidence > first.confidence ? second : first), line);
+    return { ...best, region };
+  });
 }

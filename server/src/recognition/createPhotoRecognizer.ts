@@ -1,8 +1,10 @@
 import type { RecognitionResponse } from '@snapdue/common/recognition';
 import { ApiError } from '../ApiError';
+import { extractItems } from '../extraction/extractItems';
 import type { CaptureContext } from '../extraction/Scene';
 import type { ProcessPool } from '../ocr/pool/ProcessPool';
-import { recognizePhoto } from './recognizePhoto';
+import { readPages } from '../ocr/readPages';
+import { selectExtraction } from './selectExtraction';
 
 export interface PhotoRecognizer {
   /** Rejects with `signal.reason`, and drops the remaining work, when `signal` aborts. */
@@ -36,7 +38,8 @@ export function createPhotoRecognizer(
       );
       pendingCount++;
       try {
-        return await recognizePhoto(pool.openJob(job.signal), image, context);
+        const pages = readPages(pool.openJob(job.signal), image);
+        return (await selectExtraction(pages, (page) => extractItems(page, context))).response;
       } finally {
         pendingCount--;
         clearTimeout(timer);

@@ -1,0 +1,58 @@
+import { flipRegion, turnRegion, type Region } from './geometry';
+import type { RegionReader, RegionReading } from './readRegion';
+
+// A shorter region is one or two characters, whose long side says nothing about the reading direction.
+const MIN_LINE_ASPECT_RATIO = 1.5;
+const MAX_UPRIGHT_CHARACTER_ASPECT_RATIO = 2;
+const SAMPLE_COUNT = 4;
+const LEGIBLE_CONFIDENCE = 0.92;
+// A few digits can be legible both ways up.
+const MIN_LEGIBLE_LENGTH = 5;
+const UPRIGHT_PREFERENCE = 1.25;
+
+export function isHorizontal({ angle }: Region): boolean {
+  return Math.abs(Math.cos(angle)) >= Math.SQRT1_2;
+}
+
+/** Points a horizontal region to the right and a vertical one downwards. */
+function pointForward(region: Region): Region {
+  return (isHorizontal(region) ? Math.cos(region.angle) : Math.sin(region.angle)) < 0
+    ? flipRegion(region)
+    : region;
+}
+
+/** Gives a region of an upright page its reading direction. */
+export function alignRegion(region: Region): Region {
+  const isCharacter =
+    !isHorizontal(region) && region.width < MAX_UPRIGHT_CHARACTER_ASPECT_RATIO * region.height;
+  return pointForward(isCharacter ? turnRegion(region) : region);
+}
+
+function sumWidths(regions: Region[]): number {
+  return regions.reduce((sum, { width }) => sum + width, 0);
+}
+
+function scoreLegibility(readings: RegionReading[]): number {
+  return readings.reduce((sum, { confidence, text }) => sum + confidence ** 2 * text.length, 0);
+}
+
+/** Returns the direction of most of the aligned `regions`, in clockwise quarter turns from left-to-right. */
+export async function detectQuarterTurns(readRegion: RegionReader, regions: Region[]): Promise<number> {
+  const lines = regions.filter(({ width, height }) => width > MIN_LINE_ASPECT_RATIO * height);
+  const horizontalLines = lines.filter(isHorizontal);
+  const verticalLines = lines.filter((line) => !isHorizontal(line));
+  const isVertical = sumWidths(verticalLines) > sumWidths(horizontalLines);
+  const forwardTurns = isVertical ? 1 : 0;
+  const samples = (isVertical ? verticalLines : horizontalLines).slice(0, SAMPLE_COUNT);
+
+  const readings = await Promise.all(samples.map((region) => readRegion(region)));
+  const legibleCount = readings.filter(
+    ({ confidence, text }) => confidence >= LEGIBLE_CONFIDENCE && text.length >= MIN_LEGIBLE_LENGTH,
+  ).length;
+  if (legibleCount > samples.length / 2) return forwardTurns;
+
+  const flippedReadings = await Promise.all(samples.map((region) => readRegion(flipRegion(region))));
+  const isFlipped =
+    scoreLegibility(flippedReadings) > scoreLegibility(readings) * (isVertical ? 1 : UPRIGHT_PREFERENCE);
+  return forwardTurns + (isFlipped ? 2 : 0);
+}

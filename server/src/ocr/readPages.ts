@@ -1,0 +1,59 @@
+import { createCorruptImageError } from './decodeImage';
+import { getArea, type Region } from './geometry';
+import { layOutPage, stackPages } from './layOutPage';
+import { isRegionRead, mergeLines } from './mergeLines';
+import type { TaskRunner } from './ocrTasks';
+import { detectQuarterTurns, isHorizontal } from './orientation';
+import type { RegionReading } from './readRegion';
+import { rereadFlippedLines, rereadNumericLines } from './rereadLines';
+import { PIXEL_COUNTS, scanImage, turnScan, type Scan } from './scanImage';
+import type { TextPage } from './TextLine';
+
+// A region's height in the standard detection, below which the detector starts to miss lines.
+const SMALL_PRINT_HEIGHT = 16;
+const MIN_CROSSWISE_ASPECT_RATIO = 3;
+
+async function readLines({ readRegion }: Scan, regions: Region[]): Promise<RegionReading[]> {
+  const lines = await Promise.all(regions.map((region) => readRegion(region)));
+  return rereadNumericLines(readRegion, await rereadFlippedLines(readRegion, lines));
+}
+
+function hasSmallPrint({ image, regions }: Scan): boolean {
+  const scale = Math.sqrt(PIXEL_COUNTS.standard / getArea(image));
+  return regions.some(({ height }) => height * scale < SMALL_PRINT_HEIGHT);
+}
+
+/** Returns the scan in which the lines that cross the upright page are horizontal, if it has any. */
+async function scanCrosswise(runTask: TaskRunner, upright: Scan): Promise<Scan | undefined> {
+  const regions = upright.regions.filter(
+    (region) => !isHorizontal(region) && region.width > MIN_CROSSWISE_ASPECT_RATIO * region.height,
+  );
+  if (regions.length === 0) return undefined;
+  return turnScan(runTask, upright, await detectQuarterTurns(upright.readRegion, regions));
+}
+
+/** Yields the text of an image, then the result of each further pass. A pass runs only when it is asked for. */
+export async function* readPages(runTask: TaskRunner, bytes: Uint8Array): AsyncGenerator<TextPage> {
+  const image = await runTask('decodeImage', bytes);
+  if (!image) throw createCorruptImageError();
+  const original = await scanImage(runTask, image);
+  const quarterTurns = await detectQuarterTurns(original.readRegion, original.regions);
+  const upright = await turnScan(runTask, original, quarterTurns);
+  let lines = await readLines(upright, upright.regions);
+  yield layOutPage(lines, upright.image);
+
+  // The expiry stamp of a blister strip runs across the strip's other print.
+  const crosswise = quarterTurns % 2 === 1 ? original : await scanCrosswise(runTask, upright);
+  if (crosswise) {
+    const crosswiseLines = await readLines(crosswise, crosswise.regions.filter(isHorizontal));
+    const uprightLines = lines.filter(({ region }) => isHorizontal(region));
+    yield stackPages(layOutPage(uprightLines, upright.image), layOutPage(crosswiseLines, crosswise.image));
+  }
+
+  for (const pixelCount of [PIXEL_COUNTS.coarse, ...(hasSmallPrint(upright) ? [PIXEL_COUNTS.fine] : [])]) {
+    const scan = await scanImage(runTask, upright.image, pixelCount);
+    const unreadRegions = scan.regions.filter((region) => !isRegionRead(lines, region));
+    lines = mergeLines(lines, await readLines(scan, unreadRegions));
+    yield layOutPage(lines, upright.image);
+  }
+}

@@ -1,0 +1,57 @@
+import { cutOutRegion } from './cutOutRegion';
+import { rotateImage, type RgbImage } from './decodeImage';
+import type { Region, Size } from './geometry';
+import type { TaskRunner } from './ocrTasks';
+import { alignRegion } from './orientation';
+import type { ReadingOptions, RegionReader, RegionReading } from './readRegion';
+
+/** An image with its detected regions and the means to read them. */
+export interface Scan {
+  image: RgbImage;
+  regions: Region[];
+  readRegion: RegionReader;
+}
+
+/** Detection sizes in pixels. */
+export const PIXEL_COUNTS = {
+  /** Finds stamps and large displays, whose strokes have gaps. */
+  coarse: 160_000,
+  standard: 500_000,
+  /** Finds small print. It sets the peak memory of an OCR process. */
+  fine: 1_000_000,
+};
+
+const PHONE_SCREEN_ASPECT_RATIO = 2.2;
+
+/** A scrolling screenshot holds several screens of text, and needs as many times the pixels. */
+function getDefaultPixelCount({ width, height }: Size): number {
+  const screenCount = Math.max(1, height / width / PHONE_SCREEN_ASPECT_RATIO);
+  return Math.min(PIXEL_COUNTS.fine, PIXEL_COUNTS.standard * screenCount);
+}
+
+export async function scanImage(
+  runTask: TaskRunner,
+  image: RgbImage,
+  pixelCount = getDefaultPixelCount(image),
+): Promise<Scan> {
+  const regions = (await runTask('detectRegions', image, pixelCount)).map(alignRegion);
+  // The lines that were read to find the page's direction are not read twice.
+  const plainReadings = new Map<Region, RegionReading>();
+
+  async function readRegion(region: Region, options?: ReadingOptions): Promise<RegionReading> {
+    const cachedReading = !options && plainReadings.get(region);
+    if (cachedReading) return cachedReading;
+    const reading = {
+      ...(await runTask('readRegion', ...cutOutRegion(image, region), options ?? {})),
+      region,
+    };
+    if (!options) plainReadings.set(region, reading);
+    return reading;
+  }
+  return { image, regions, readRegion };
+}
+
+/** Turns text that runs `quarterTurns` clockwise to horizontal, where the detector finds it best. */
+export async function turnScan(runTask: TaskRunner, scan: Scan, quarterTurns: number): Promise<Scan> {
+  return quarterTurns === 0 ? scan : scanImage(runTask, await rotateImage(scan.image, -90 * quarterTurns));
+}
