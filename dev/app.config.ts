@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   version: rootConfig.version,
   orientation: rootConfig.orientation as ExpoConfig['orientation'],
   userInterfaceStyle: rootConfig.userInterfaceStyle as ExpoConfig['userInterfaceStyle'],
+  updates: rootConfig.updates,
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single', favicon: '../assets/images/icon.png' },
 };

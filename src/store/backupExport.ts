@@ -22,6 +22,12 @@ export function getCollections(stores: RecordStores): Collections {
   };
 }
 
+/** Lists the photos that records reference and whose files exist. */
+export function listExportablePhotoUris(context: BackupContext): string[] {
+  const photoUris = [...collectPhotoUris(getCollections(context))];
+  return photoUris.filter((photoUri) => context.services.photoFiles.resolveUri(photoUri));
+}
+
 /** Shares a backup file, and returns the number of photos left out because their files are missing. */
 export async function exportBackup(
   context: BackupContext,
@@ -30,13 +36,13 @@ export async function exportBackup(
   const { backupFiles, photoFiles } = context.services;
   const now = new Date();
   const document = { exportedAt: now.toISOString(), collections: getCollections(context) };
-  const photoUris = [...collectPhotoUris(document.collections)];
-  const photos = photoUris
-    .filter((photoUri) => photoFiles.resolveUri(photoUri))
-    .map((photoUri) => ({ photoUri, readBytes: () => photoFiles.readBytes(photoUri) }));
+  const photos = listExportablePhotoUris(context).map((photoUri) => ({
+    photoUri,
+    readBytes: () => photoFiles.readBytes(photoUri),
+  }));
 
   await backupFiles.share(`Snapdue-backup-${toLocalDate(now)}.zip`, (writeChunk) =>
     writeArchive({ document, photos }, writeChunk, onProgress),
   );
-  return photoUris.length - photos.length;
+  return collectPhotoUris(document.collections).size - photos.length;
 }

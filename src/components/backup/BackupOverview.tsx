@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { collectPhotoUris } from '../../domain/backup/backupDocument';
 import { countContents, hasContents } from '../../domain/backup/countContents';
 import { useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
-import { getCollections } from '../../store/backupExport';
+import { getCollections, listExportablePhotoUris } from '../../store/backupExport';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { ScrollScreen } from '../ui/Screen';
@@ -15,8 +14,7 @@ export function BackupOverview({ missingPhotoCount = 0 }: { missingPhotoCount?: 
   const t = useTranslation();
   const stores = useStores();
   const { startExport, startImport } = stores.backup.getState();
-  const collections = getCollections(stores);
-  const counts = countContents(collections, collectPhotoUris(collections).size);
+  const counts = countContents(getCollections(stores), listExportablePhotoUris(stores).length);
   const importButton = { label: t('backup.import'), icon: 'download-outline', onPress: startImport } as const;
 
   if (!hasContents(counts)) {

@@ -21,7 +21,7 @@ export interface ArchivedPhoto {
   readBytes(): Promise<Uint8Array>;
 }
 
-export interface Archive {
+interface Archive {
   document: BackupDocument;
   photos: readonly ArchivedPhoto[];
 }

@@ -15,7 +15,7 @@ const STORED_METHOD = 0;
 /** DEFLATE expands at most 1,032 times, so this bounds the overshoot of an entry that misstates its size. */
 const INFLATE_CHUNK_BYTES = 4096;
 
-export interface ZipEntry {
+interface ZipEntry {
   method: number;
   crc: number;
   compressedByteCount: number;

@@ -2,7 +2,7 @@ import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { WriteChunk } from './BackupFiles';
 
-export interface ZipWriter {
+interface ZipWriter {
   /** Resolves when the entry has been written, so only one entry is in memory at a time. */
   addEntry(name: string, bytes: Uint8Array, method: 'store' | 'deflate'): Promise<void>;
   finish(): Promise<void>;

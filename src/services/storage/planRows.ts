@@ -4,7 +4,7 @@ import type { Row, StoredRecord } from './layout';
 /** Far below Android's row limit, because an edit serialises and rewrites its whole row. */
 const TARGET_ROW_LENGTH = 64_000;
 
-export interface NewRow {
+interface NewRow {
   records: readonly StoredRecord[];
   json: string;
 }

@@ -65,6 +65,7 @@ describe('export', () => {
 
     expect(app.services.backupFiles.sharedFiles).toHaveLength(1);
     expect(screen.getByText(/1 photo is no longer on this phone/)).toBeOnTheScreen();
+    expect(screen.queryByText('Photos')).toBeNull();
   });
 
   it('shows its progress and keeps the screen awake', async () => {
