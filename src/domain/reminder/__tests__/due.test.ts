@@ -1,7 +1,7 @@
 import { buildReminder } from '../../../../test/buildReminder';
 import { describeInTimeZones, setTimeZone } from '../../../../test/timeZones';
 import { toInstant, toLocalTime } from '../../localDate';
-import { listDueOccurrences } from '../due';
+import { isStillDue, listDueOccurrences } from '../due';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -58,5 +58,23 @@ describeInTimeZones('listDueOccurrences', () => {
     const reminder = buildReminder({ date: '2027-01-01', time: '08:00', repeat: 'daily' });
 
     expect(listDueOccurrences([reminder], toInstant('2027-03-12'), toInstant('2027-03-10'))).toEqual([]);
+  });
+});
+
+describe('isStillDue', () => {
+  const reminder = buildReminder({ time: '14:00' });
+  const occurrence = { reminder, date: reminder.date };
+
+  it.each([
+    [{ title: 'Water bill' }, true],
+    [{ done: true }, false],
+    [{ date: '2027-03-11' }, false],
+    [{ time: '16:00' }, false],
+  ])('after the change %j is %s', (changes, expected) => {
+    expect(isStillDue(occurrence, [{ ...reminder, ...changes }])).toBe(expected);
+  });
+
+  it('is false for a deleted reminder', () => {
+    expect(isStillDue(occurrence, [])).toBe(false);
   });
 });
