@@ -1,6 +1,6 @@
 import type { TextPage } from '../../ocr/TextLine';
 import { isProse } from '../text/formatText';
-import { isName, tidyName } from '../text/headings';
+import { findLabelledName, isName, tidyName } from '../text/headings';
 import { parseKeywordList } from '../text/keywordList';
 import { hasKeyword } from '../text/keywords';
 import { findLabelledValue } from '../text/labelledValues';
@@ -23,10 +23,6 @@ export function findShortCode(page: TextPage, labels: readonly string[]): string
 export function findSeat(page: TextPage): string | undefined {
   const chineseSeats = getPageText(page).match(CHINESE_SEAT);
   return chineseSeats ? [...new Set(chineseSeats)].join(' ') : findShortCode(page, SEAT_LABELS);
-}
-
-export function findLabelledName(page: TextPage, labels: readonly string[]): string | undefined {
-  return findLabelledValue(page, labels, (text) => (isName(text) ? tidyName(text) : undefined));
 }
 
 export function findVenue(page: TextPage): string | undefined {

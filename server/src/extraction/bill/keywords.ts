@@ -39,7 +39,7 @@ export const PAID_STATUS =
   /^(?:status:? ?)?(?:paid|paid in full|paid with thanks|已支付|已付款|已缴费|已缴清|已结清|(?:缴费|支付|还款)成功)[.!]?$/i;
 
 export const PAYEE_LABELS = parseKeywordList(
-  'payable to, pay to, remit to, payee, biller, 收款单位, 收费单位, 缴费单位, 收款方',
+  'payable to, pay to, remit to, payee, 收款单位, 收费单位, 缴费单位, 收款方',
 );
 
 export const COMPANY_KEYWORDS = parseKeywordList(`

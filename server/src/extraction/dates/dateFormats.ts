@@ -4,7 +4,7 @@ import type { Certainty } from './matchFormats';
 /** The meaning of a format's capture groups in order: `dmy` is day, month, year. */
 export type FieldOrder = 'dmy' | 'mdy' | 'ymd' | 'dm' | 'md' | 'my' | 'ym';
 
-export interface DateFormat {
+interface DateFormat {
   pattern: RegExp;
   orders: FieldOrder[];
   certainty: Certainty;

@@ -2,7 +2,7 @@ import { getDaysInMonth, isExists } from 'date-fns';
 import { parseMonth, parseWeekday, WEEKDAY_PATTERN } from './calendarNames';
 import { DATE_FORMATS, type FieldOrder } from './dateFormats';
 import { matchFormats, type Certainty, type Span } from './matchFormats';
-import { repairConfusions } from './repairConfusions';
+import { listSlashedZeroRepairs, repairConfusions } from './repairConfusions';
 
 /** One valid way to read a printed date. */
 export interface DateReading {
@@ -47,13 +47,35 @@ function findWeekday(text: string, { start, end }: Span): number | undefined {
   return name === undefined ? undefined : parseWeekday(name);
 }
 
-/** Finds the dates in one line of text, each with all of its valid readings. */
-export function findDates(text: string): DateMatch[] {
-  if (!/\d/.test(text)) return [];
-  return matchFormats(repairConfusions(text), DATE_FORMATS, ([matchedText, ...fields], format) => {
-    const readings = format.orders.flatMap((order) => parseReading(fields, order) ?? []);
+function matchDates(text: string): DateMatch[] {
+  return matchFormats(text, DATE_FORMATS, ([matchedText, ...fields], { orders, certainty, isDamaged }) => {
+    const readings = orders.flatMap((order) => parseReading(fields, order) ?? []);
     if (readings.length === 0) return undefined;
-    const { certainty, isDamaged } = format;
     return { readings, certainty, isDamaged, hasMonthName: /[a-z月]/i.test(matchedText) };
-  }).map((match) => ({ ...match, weekday: findWeekday(text, match) }));
+  });
+}
+
+function isFullDate({ certainty, readings }: DateMatch): boolean {
+  return certainty === 'certain' && readings.some(({ order }) => order.length === 3);
+}
+
+/** Replaces the matches that are only a part of a date whose slashed zeros were misread. */
+function repairSlashedZeros(text: string, matches: DateMatch[]): DateMatch[] {
+  if (matches.some(isFullDate)) return matches;
+  const repaired = listSlashedZeroRepairs(text).flatMap(matchDates).find(isFullDate);
+  if (!repaired) return matches;
+  return [
+    ...matches.filter(({ start, end }) => end <= repaired.start || start >= repaired.end),
+    { ...repaired, certainty: 'possible', isDamaged: true },
+  ];
+}
+
+/** Finds the dates in one line of text, each with all of its valid readings. */
+export function findDates(lineText: string): DateMatch[] {
+  if (!/\d/.test(lineText)) return [];
+  const text = repairConfusions(lineText);
+  return repairSlashedZeros(text, matchDates(text)).map((match) => ({
+    ...match,
+    weekday: findWeekday(text, match),
+  }));
 }

@@ -63,3 +63,14 @@ export function repairConfusions(text: string): string {
     withMonths,
   );
 }
+
+// "86/18/27", "10/23/2827": no day or month starts with 8 or 9, and no century with 28 or 29.
+const IMPOSSIBLE_DIGIT = /(?<!\d)[89](?=\d(?!\d))|(?<=(?<!\d)2)[89](?=[23]\d(?!\d))/g;
+// "19/23/2027", "2027.19.15"
+const IMPOSSIBLE_MONTH_DIGIT = /(?<=(?<!\d)1)[89](?=[/.-]\d)/;
+
+/** Lists the texts that `text` may be if a stamp's slashed zeros were read as 8 or 9, least changed first. */
+export function listSlashedZeroRepairs(text: string): string[] {
+  const repaired = text.replace(IMPOSSIBLE_DIGIT, '0');
+  return [...new Set([text, repaired, repaired.replace(IMPOSSIBLE_MONTH_DIGIT, '0')])].slice(1);
+}

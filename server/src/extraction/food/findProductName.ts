@@ -1,7 +1,6 @@
 import type { TextPage } from '../../ocr/TextLine';
-import { findLabelledName } from '../admission/details';
 import { EXPIRY_LABELS } from '../expiry/keywords';
-import { listHeadings, tidyName } from '../text/headings';
+import { findLabelledName, listHeadings, tidyName } from '../text/headings';
 import { parseKeywordList } from '../text/keywordList';
 import { hasKeyword } from '../text/keywords';
 import { joinWrappedLines } from '../text/layout';

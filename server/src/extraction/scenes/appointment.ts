@@ -1,13 +1,14 @@
 import type { TextPage } from '../../ocr/TextLine';
-import { findLabelledName, findVenue } from '../admission/details';
+import { findVenue } from '../admission/details';
 import { assumeAfternoon, findStart, isUpcoming } from '../admission/findStart';
 import { APPOINTMENT_CONTEXT_KEYWORDS, APPOINTMENT_KEYWORDS } from '../admission/keywords';
 import { buildReminder, formatNote } from '../buildReminder';
 import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage, toTitleCase } from '../text/formatText';
+import { findLabelledName } from '../text/headings';
 import { parseKeywordList } from '../text/keywordList';
 import { countKeywords, hasKeyword } from '../text/keywords';
-import { getPageText } from '../text/layout';
+import { getPageText, removeProse } from '../text/layout';
 
 const TEXTS = {
   en: { appointment: 'Appointment', separator: ': ', clinician: 'With', department: 'Department' },
@@ -33,10 +34,11 @@ export default function extractAppointment(page: TextPage, context: CaptureConte
 
   const texts = TEXTS[getLanguage(context.locale)];
   const venue = findVenue(page);
+  const captionPage = removeProse(page);
   const doctor = DOCTOR.exec(pageText)?.[0];
   const clinician = doctor
     ? toTitleCase(doctor).replace(/^DR/, 'Dr')
-    : findLabelledName(page, CLINICIAN_LABELS);
+    : findLabelledName(captionPage, CLINICIAN_LABELS);
   const subject = venue ?? clinician;
   const item = buildReminder(
     {
@@ -46,7 +48,7 @@ export default function extractAppointment(page: TextPage, context: CaptureConte
       category: 'general',
       placeName: venue,
       note: formatNote([
-        [texts.department, findLabelledName(page, DEPARTMENT_LABELS)],
+        [texts.department, findLabelledName(captionPage, DEPARTMENT_LABELS)],
         [texts.clinician, clinician],
       ]),
     },

@@ -1,5 +1,5 @@
 import type { TextPage } from '../../ocr/TextLine';
-import { findLabelledName, findSeat, findShortCode, findVenue } from '../admission/details';
+import { findSeat, findShortCode, findVenue } from '../admission/details';
 import { assumeAfternoon, findStart, isUpcoming } from '../admission/findStart';
 import {
   EVENT_KEYWORDS,
@@ -11,7 +11,7 @@ import { buildReminder, formatNote } from '../buildReminder';
 import { getCaptureDate } from '../dates/localDates';
 import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage } from '../text/formatText';
-import { listHeadings, tidyName } from '../text/headings';
+import { findLabelledName, listHeadings, tidyName } from '../text/headings';
 import { parseKeywordList } from '../text/keywordList';
 import { countKeywords, hasKeyword } from '../text/keywords';
 import { getPageText } from '../text/layout';

@@ -10,7 +10,7 @@ import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage, joinTexts } from '../text/formatText';
 import { getFontSize } from '../text/headings';
 import { hasKeyword } from '../text/keywords';
-import { getPageText, groupRows } from '../text/layout';
+import { getHorizontalOverlap, getPageText, groupRows, type TextGroup } from '../text/layout';
 import { splitBefore } from '../text/splitBefore';
 
 interface Prescription {
@@ -24,10 +24,11 @@ const TITLE_FORMATS = {
   zh: (name?: string): string => (name ? `用药：${name}` : '用药'),
 };
 const DIRECTIONS_CONTINUATION = /day|daily|hours|week|morning|night|bedtime|food|meal|\d天|[饭餐]/i;
+const ADVICE = /^(?:take this|please|keep|do not|warning|space|may )/i;
 const MAX_DRUG_COUNT = 6;
-const MAX_DIRECTIONS_ROW_COUNT = 4;
+const MAX_DIRECTIONS_LINE_COUNT = 3;
 
-function isDirectionsRow({ text }: TextLine): boolean {
+function hasDirections({ text }: TextLine): boolean {
   return findDirectionsStarts(text).length > 0;
 }
 
@@ -35,17 +36,21 @@ function joinRows(rows: TextLine[]): string {
   return joinTexts(rows.map(({ text }) => text));
 }
 
-/** The rows from the first with directions to the last, without the label's addresses and warnings. */
-function quoteDirections(rows: TextLine[]): string {
-  const startIndex = Math.max(0, rows.findIndex(isDirectionsRow));
-  const candidates = rows.slice(startIndex, startIndex + MAX_DIRECTIONS_ROW_COUNT);
-  const endIndex = candidates.findLastIndex(
-    (row) => isDirectionsRow(row) || DIRECTIONS_CONTINUATION.test(row.text),
+/** Follows the directions down their column, leaving out the label's addresses and warnings. */
+function quoteDirections(rows: TextGroup[]): string {
+  const lines = rows.flatMap((row) => row.lines);
+  const firstLine = lines.find((line) => hasDirections(line) && !/^directions:?$/i.test(line.text));
+  if (!firstLine) return '';
+  const followingLines = lines
+    .filter(({ box }) => box.top > firstLine.box.top && getHorizontalOverlap(box, firstLine.box) > 0)
+    .slice(0, MAX_DIRECTIONS_LINE_COUNT - 1);
+  const endIndex = followingLines.findIndex(
+    (line) => ADVICE.test(line.text) || !(hasDirections(line) || DIRECTIONS_CONTINUATION.test(line.text)),
   );
-  return joinRows(candidates.slice(0, endIndex + 1));
+  return joinRows([firstLine, ...followingLines.slice(0, endIndex < 0 ? undefined : endIndex)]);
 }
 
-function readPrescription(rows: TextLine[], drug: Prescription['drug']): Prescription[] {
+function readPrescription(rows: TextGroup[], drug: Prescription['drug']): Prescription[] {
   const schedule = parseDirections(joinRows(rows));
   return schedule ? [{ drug, schedule, directions: quoteDirections(rows) }] : [];
 }
@@ -57,7 +62,7 @@ function findPrescriptions(page: TextPage): Prescription[] {
     .map((sectionRows) => ({ rows: sectionRows, name: parseDrugName(sectionRows[0]?.text ?? '') }))
     .filter(
       (section) =>
-        section.rows.some(isDirectionsRow) || hasKeyword(joinRows(section.rows), AS_REQUIRED_KEYWORDS),
+        section.rows.some(hasDirections) || hasKeyword(joinRows(section.rows), AS_REQUIRED_KEYWORDS),
     );
   const names = new Set(sections.flatMap(({ name }) => name ?? []));
   if (names.size < 2) return readPrescription(rows, findDrugName(page));

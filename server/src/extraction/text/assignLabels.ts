@@ -12,7 +12,7 @@ import {
 } from './layout';
 
 /** A part of a line: `line.text.slice(start, end)`. */
-export interface LineSpan {
+interface LineSpan {
   line: TextLine;
   start: number;
   end: number;

@@ -3,11 +3,12 @@ import { findDates } from '../dates/findDates';
 import { findTimes } from '../dates/findTimes';
 import { isProse, toTitleCase } from './formatText';
 import { hasKeyword } from './keywords';
+import { findLabelledValue } from './labelledValues';
 
 const MIN_CONFIDENCE = 0.85;
 const MAX_NAME_LENGTH = 48;
 const WORD = /[a-z]{3}|\p{Script=Han}{2}/iu;
-const NOT_A_NAME = /\d{5}|@|www\.|\.com|:$|^[a-z]/;
+const NOT_A_NAME = /\d{5}|@|www\.|\.com|:$|^[a-z]|\p{Script=Han},|(?:\d\d\W+){3}/u;
 
 /** Vertical text has a tall, narrow box. */
 export function getFontSize({ text, box }: TextLine): number {
@@ -21,7 +22,7 @@ export function tidyName(text: string): string {
   );
 }
 
-export function hasDateOrTime(text: string): boolean {
+function hasDateOrTime(text: string): boolean {
   return [...findDates(text), ...findTimes(text)].some(({ certainty }) => certainty !== 'possible');
 }
 
@@ -38,4 +39,8 @@ export function listHeadings(page: TextPage, excludedKeywords: readonly string[]
   const maxFontSize = Math.max(...lines.map(getFontSize));
   const getSizeRank = (line: TextLine): number => Math.floor((1 - getFontSize(line) / maxFontSize) * 6);
   return lines.sort((first, second) => getSizeRank(first) - getSizeRank(second));
+}
+
+export function findLabelledName(page: TextPage, labels: readonly string[]): string | undefined {
+  return findLabelledValue(page, labels, (text) => (isName(text) ? tidyName(text) : undefined));
 }

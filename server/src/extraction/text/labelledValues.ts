@@ -2,7 +2,7 @@ import type { TextLine, TextPage } from '../../ocr/TextLine';
 import { findKeywords } from './keywords';
 import { getSpanBox, listLinesBelow, listLinesBeside } from './layout';
 
-export interface LabelledValue<Value> {
+interface LabelledValue<Value> {
   value: Value;
   /** The line that holds the value. */
   line: TextLine;

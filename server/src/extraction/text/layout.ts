@@ -132,6 +132,11 @@ export function joinPhrases(page: TextPage): TextPage {
   return joinedPage;
 }
 
+/** Removes sentences, in which a word such as "to" or "doctor" is not a label. */
+export function removeProse(page: TextPage): TextPage {
+  return { ...page, lines: page.lines.filter(({ text }) => !isProse(text)) };
+}
+
 /** Lists the lines to the right of `box` on its row, nearest first. */
 export function listLinesBeside(page: TextPage, box: Box): TextLine[] {
   return page.lines

@@ -2,11 +2,10 @@ import type { TextPage } from '../../ocr/TextLine';
 import { findDates } from '../dates/findDates';
 import { findTimes } from '../dates/findTimes';
 import { maskSpans } from '../dates/matchFormats';
-import { isProse } from '../text/formatText';
 import { tidyName } from '../text/headings';
 import { findKeywords, hasKeyword } from '../text/keywords';
 import { findLabelledValue } from '../text/labelledValues';
-import { groupRows } from '../text/layout';
+import { groupRows, removeProse } from '../text/layout';
 import { CAPTION_KEYWORDS, DESTINATION_LABELS, NON_AIRPORT_CODES, ORIGIN_LABELS } from './keywords';
 
 type Route = [origin: string, destination: string];
@@ -41,8 +40,16 @@ function isAirportCode(text: string): boolean {
   return /^[A-Z]{3}$/.test(text) && !NON_AIRPORT_CODES.includes(text);
 }
 
+/** Keeps the case of an airport code, alone or after its city: "LISBON LIS". */
+function tidyStopName(name: string): string {
+  const lastWord = name.split(' ').at(-1) ?? '';
+  return isAirportCode(lastWord)
+    ? `${tidyName(name.slice(0, -lastWord.length))} ${lastWord}`.trim()
+    : tidyName(name);
+}
+
 function toRoute(names: (string | undefined)[]): Route | undefined {
-  const [origin, destination] = names.map((name) => name && (isAirportCode(name) ? name : tidyName(name)));
+  const [origin, destination] = names.map((name) => name && tidyStopName(name));
   return origin && destination && origin !== destination ? [origin, destination] : undefined;
 }
 
@@ -56,7 +63,7 @@ function parseStopName(text: string): string | undefined {
 }
 
 function findLabelledRoute(page: TextPage): Route | undefined {
-  const captionPage = { ...page, lines: page.lines.filter(({ text }) => !isProse(text)) };
+  const captionPage = removeProse(page);
   return toRoute(
     [ORIGIN_LABELS, DESTINATION_LABELS].map((labels) =>
       findLabelledValue(captionPage, labels, parseStopName),

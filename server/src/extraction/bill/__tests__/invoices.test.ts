@@ -115,3 +115,10 @@ itReads(
   'INVOICE\nTotal   200.00\nPaid   50.00\nBalance due   150.00\nDue date 24/03/2027',
   { title: 'Pay bill 150.00', date: '2027-03-24' },
 );
+
+itReads(
+  'a payee whose name wraps',
+  'en-GB',
+  'Hart & Daughters\nRoofing Ltd\nInvoice 77\nRepairs   90.00\nTotal   90.00\nBiller code 4410\nDue 24/03/2027',
+  { title: 'Pay Hart & Daughters Roofing Ltd 90.00' },
+);

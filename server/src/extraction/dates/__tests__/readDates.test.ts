@@ -69,3 +69,9 @@ it('infers the previous year for a December date captured in January', () => {
 it("reads a month without a day as the month's last day", () => {
   assert.equal(readFirstDate('02/2028')?.date, '2028-02-29');
 });
+
+for (const text of ['23/19/2027', '2027.19.23', '23/10/2827', 'OCT 23 2927']) {
+  it(`repairs the slashed zero in "${text}" and flags the date`, () => {
+    assert.deepEqual(readFirstDate(text), { date: '2027-10-23', isUncertain: true });
+  });
+}

@@ -123,3 +123,9 @@ it('schedules each drug of a prescription by its own directions', () => {
 it('flags a dose time that the label does not print', () => {
   assert.deepEqual(extractLayout('Ramipril 5mg\nTake one capsule daily').uncertainFields, ['time']);
 });
+
+it('names a drug whose form and strength wrap to the next line', () => {
+  const [dose] = listDoses('TRIMETHOPRIM   Qty 6\nTABLETS 200mg\nTake ONE tablet twice a day');
+
+  assert.equal(dose?.title, 'Take Trimethoprim Tablets 200mg');
+});
