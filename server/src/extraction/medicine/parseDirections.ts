@@ -12,6 +12,8 @@ export interface Schedule {
   repeat: 'daily' | 'weekly';
   hasPrintedTimes: boolean;
   course?: Duration;
+  /** The dose changes later ("then one daily"), and only the first stage has been read. */
+  hasLaterStage: boolean;
 }
 
 const TIMES_BY_DAILY_COUNT: Record<number, string[]> = {
@@ -65,6 +67,7 @@ const NON_DOSE_CLAUSE = /(?:refills?|doctor|pharmacist):? ?(?:(?:as|if) needed|p
 // "1 tablet", "two puffs"; not the "10 tablets" of a pack size
 const DOSE_QUANTITY =
   /(?<![\d.])(?:[1-4]|\b(?:one|two|half)) ?(?:tab|cap|puff|drop|pill|sachet|spoon|morning|night|[片粒袋丸顆颗])/i;
+const LATER_STAGE = /\bthen\b(?! stop)|thereafter|之后|以后|改为/i;
 const MAX_DIRECTIONS_LENGTH = 140;
 const MAX_DIRECTIONS_COUNT = 8;
 // "up to 4 times", "every 4-6 hours": the patient chooses when to take it.
@@ -140,14 +143,17 @@ function parseCourse(text: string): Duration | undefined {
 
 function parseSchedule(directions: string): Schedule | undefined {
   const course = parseCourse(directions);
+  const hasLaterStage = LATER_STAGE.test(directions);
   const weekly = findKeyword(directions, WEEKLY_KEYWORDS);
   if (weekly && !/for ?$/i.test(directions.slice(0, weekly.start))) {
     const isOnceWeekly =
       (parseDailyCount(directions) ?? 1) === 1 && !/[2-6二两三] ?(?:times|次)/i.test(directions);
-    return isOnceWeekly ? { times: ['08:00'], repeat: 'weekly', hasPrintedTimes: false, course } : undefined;
+    return isOnceWeekly
+      ? { times: ['08:00'], repeat: 'weekly', hasPrintedTimes: false, course, hasLaterStage }
+      : undefined;
   }
   const times = parseTimes(directions);
-  return times && { ...times, repeat: 'daily', course };
+  return times && { ...times, repeat: 'daily', course, hasLaterStage };
 }
 
 /** Lists the indices at which dosing directions may start, ascending. */

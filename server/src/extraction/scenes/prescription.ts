@@ -92,7 +92,12 @@ function buildDoseReminders(
         repeatUntil,
         note: directions || undefined,
       },
-      { title: drug?.isUncertain, time: !schedule.hasPrintedTimes, date: schedule.repeat === 'weekly' },
+      {
+        title: drug?.isUncertain,
+        time: !schedule.hasPrintedTimes,
+        date: schedule.repeat === 'weekly',
+        repeatUntil: schedule.hasLaterStage,
+      },
     );
   });
 }

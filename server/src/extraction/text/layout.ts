@@ -67,16 +67,15 @@ function chainLines(
   return groups;
 }
 
-function mergeCells(lines: TextLine[], isNextCell: (previous: Box, next: Box) => boolean): TextGroup[] {
-  const leftToRight = lines.toSorted((first, second) => first.box.left - second.box.left);
-  return chainLines(leftToRight, (previous, next) => isNextCell(previous.box, next.box)).map((cells) =>
-    mergeLines(cells, cells.map(({ text }) => text).join(' ')),
-  );
+function sortLeftToRight(lines: TextLine[]): TextLine[] {
+  return lines.toSorted((first, second) => first.box.left - second.box.left);
 }
 
 /** Merges the lines that sit side by side into rows, top to bottom, with a space between cells. */
 export function groupRows(lines: TextLine[]): TextGroup[] {
-  return mergeCells(lines, isSameRow).sort((first, second) => first.box.top - second.box.top);
+  return chainLines(sortLeftToRight(lines), (previous, next) => isSameRow(previous.box, next.box))
+    .map((cells) => mergeLines(cells, cells.map(({ text }) => text).join(' ')))
+    .sort((first, second) => first.box.top - second.box.top);
 }
 
 function isWrappedContinuation({ box: previous }: TextLine, { box: next }: TextLine): boolean {
@@ -96,7 +95,32 @@ export function joinWrappedLines(lines: TextLine[]): TextGroup[] {
   );
 }
 
-function isNextWord(previous: Box, next: Box): boolean {
+/** Counts the characters that OCR read twice, at the end of one box and the start of an overlapping one. */
+function countSharedCharacters(previous: TextLine, next: TextLine): number {
+  const height = Math.min(previous.box.height, next.box.height);
+  if (getVerticalOverlap(previous.box, next.box) < height * 0.8) return 0;
+  const characterWidth = previous.box.width / previous.text.length;
+  const overlapLength = Math.floor(getHorizontalOverlap(previous.box, next.box) / characterWidth + 0.2);
+  return (
+    [3, 2, 1].find(
+      (length) => length <= overlapLength && previous.text.endsWith(next.text.slice(0, length)),
+    ) ?? 0
+  );
+}
+
+function mergeWords(words: TextLine[]): TextGroup {
+  const texts = words.map((word, index) => {
+    const previous = words[index - 1];
+    if (!previous) return word.text;
+    const sharedCount = countSharedCharacters(previous, word);
+    return sharedCount > 0 ? word.text.slice(sharedCount) : ` ${word.text}`;
+  });
+  return mergeLines(words, texts.join(''));
+}
+
+function isNextWord(previousLine: TextLine, nextLine: TextLine): boolean {
+  if (countSharedCharacters(previousLine, nextLine) > 0) return true;
+  const [previous, next] = [previousLine.box, nextLine.box];
   const height = Math.min(previous.height, next.height);
   return (
     isSameRow(previous, next) &&
@@ -123,7 +147,8 @@ const joinedPages = new WeakMap<TextPage, TextPage>();
 export function joinPhrases(page: TextPage): TextPage {
   const cachedPage = joinedPages.get(page);
   if (cachedPage) return cachedPage;
-  const phrases = groupRows(mergeCells(page.lines, isNextWord)).flatMap(({ lines }) => lines);
+  const mergedWords = chainLines(sortLeftToRight(page.lines), isNextWord).map(mergeWords);
+  const phrases = groupRows(mergedWords).flatMap(({ lines }) => lines);
   const lines = chainLines(phrases, isSentenceContinuation).map((members) =>
     mergeLines(members, joinTexts(members.map(({ text }) => text))),
   );

@@ -129,3 +129,11 @@ it('names a drug whose form and strength wrap to the next line', () => {
 
   assert.equal(dose?.title, 'Take Trimethoprim Tablets 200mg');
 });
+
+it('flags the end of a tapering course', () => {
+  const { uncertainFields } = extractLayout(
+    'Prednisone 10 mg\nTake 2 tablets daily for 3 days, then 1 for 4 days',
+  );
+
+  assert.deepEqual(uncertainFields, ['time', 'repeatUntil']);
+});

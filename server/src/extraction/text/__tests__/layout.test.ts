@@ -49,3 +49,9 @@ for (const [position, layout] of Object.entries({
     );
   });
 }
+
+it('drops the characters that two overlapping boxes share', () => {
+  const lines = [buildLine('BB 04/', 0, 0), buildLine('4/2029', 66, 0)];
+
+  assert.deepEqual(listTexts(joinPhrases({ width: 600, height: 100, lines }).lines), ['BB 04/2029']);
+});
