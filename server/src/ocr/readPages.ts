@@ -18,9 +18,20 @@ async function readLines({ readRegion }: Scan, regions: Region[]): Promise<Regio
   return rereadNumericLines(readRegion, await rereadFlippedLines(readRegion, lines));
 }
 
+/** Merges into `lines` what `scan` finds beyond them. */
+async function addLines(lines: RegionReading[], scan: Scan, regions: Region[]): Promise<RegionReading[]> {
+  return mergeLines(
+    lines,
+    await readLines(
+      scan,
+      regions.filter((region) => !isRegionRead(lines, region)),
+    ),
+  );
+}
+
 function hasSmallPrint({ image, regions }: Scan): boolean {
   const scale = Math.sqrt(PIXEL_COUNTS.standard / getArea(image));
-  return regions.some(({ height }) => height * scale < SMALL_PRINT_HEIGHT);
+  return scale < 1 && regions.some(({ height }) => height * scale < SMALL_PRINT_HEIGHT);
 }
 
 /** Returns the scan in which the lines that cross the upright page are horizontal, if it has any. */
@@ -30,6 +41,14 @@ async function scanCrosswise(runTask: TaskRunner, upright: Scan): Promise<Scan |
   );
   if (regions.length === 0) return undefined;
   return turnScan(runTask, upright, await detectQuarterTurns(upright.readRegion, regions));
+}
+
+async function readHorizontalText(runTask: TaskRunner, scan: Scan): Promise<TextPage> {
+  const [lines, coarse] = await Promise.all([
+    readLines(scan, scan.regions.filter(isHorizontal)),
+    scanImage(runTask, scan.image, PIXEL_COUNTS.coarse),
+  ]);
+  return layOutPage(await addLines(lines, coarse, coarse.regions.filter(isHorizontal)), scan.image);
 }
 
 /** Yields the text of an image, then the result of each further pass. A pass runs only when it is asked for. */
@@ -42,18 +61,19 @@ export async function* readPages(runTask: TaskRunner, bytes: Uint8Array): AsyncG
   let lines = await readLines(upright, upright.regions);
   yield layOutPage(lines, upright.image);
 
+  const coarse = await scanImage(runTask, upright.image, PIXEL_COUNTS.coarse);
+  lines = await addLines(lines, coarse, coarse.regions);
+  yield layOutPage(lines, upright.image);
+
   // The expiry stamp of a blister strip runs across the strip's other print.
   const crosswise = quarterTurns % 2 === 1 ? original : await scanCrosswise(runTask, upright);
   if (crosswise) {
-    const crosswiseLines = await readLines(crosswise, crosswise.regions.filter(isHorizontal));
     const uprightLines = lines.filter(({ region }) => isHorizontal(region));
-    yield stackPages(layOutPage(uprightLines, upright.image), layOutPage(crosswiseLines, crosswise.image));
+    yield stackPages(layOutPage(uprightLines, upright.image), await readHorizontalText(runTask, crosswise));
   }
 
-  for (const pixelCount of [PIXEL_COUNTS.coarse, ...(hasSmallPrint(upright) ? [PIXEL_COUNTS.fine] : [])]) {
-    const scan = await scanImage(runTask, upright.image, pixelCount);
-    const unreadRegions = scan.regions.filter((region) => !isRegionRead(lines, region));
-    lines = mergeLines(lines, await readLines(scan, unreadRegions));
-    yield layOutPage(lines, upright.image);
+  if (hasSmallPrint(upright)) {
+    const fine = await scanImage(runTask, upright.image, PIXEL_COUNTS.fine);
+    yield layOutPage(await addLines(lines, fine, fine.regions), upright.image);
   }
 }

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { selectExtraction } from '../selectExtraction';
+
+const buildExtraction = (score, uncertainFields) => ({ score, response: { uncertainFields } });
+
+/** Offers one page per extraction; returns the selected index and the number of pages requested. */
+async function selectFrom(extractions) {
+  let pageCount = 0;
+  async function* readPages() {
+    while (pageCount < extractions.length) yield pageCount++;
+  }
+  const selected = await selectExtraction(readPages(), (index) => extractions[index]);
+  return { index: extractions.indexOf(selected), pageCount };
+}
+
+it('requests no further page after a labelled value', async () => {
+  assert.deepEqual(await selectFrom([buildExtraction(0.6), buildExtraction(0.9)]), {
+    index: 0,
+    pageCount: 1,
+  });
+});
+
+it('requests further pages until one settles the result', async () => {
+  assert.deepEqual(await selectFrom([0, 0.3, 0.9, 1].map((score) => buildExtraction(score))), {
+    index: 2,
+    pageCount: 3,
+  });
+});
+
+it('prefers a later page that removes an uncertain field', async () => {
+  assert.deepEqual(await selectFrom([buildExtraction(0.6, ['date']), buildExtraction(0.6)]), {
+    index: 1,
+    pageCount: 2,
+  });
+});
+
+it('keeps an earlier result that later pages do not improve', async () => {
+  assert.deepEqual(await selectFrom([0.3, 0.3, 0].map((score) => buildExtraction(score))), {
+    index: 0,
+    pageCount: 3,
+  });
+});
