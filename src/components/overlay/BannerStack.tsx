@@ -82,7 +82,14 @@ export function BannerStack(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  anchor: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  // react-native-modal gives a sheet a zIndex of 2.
+  anchor: {
+    zIndex: 3,
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    pointerEvents: 'box-none',
+  },
   card: {
     gap: SPACING.md,
     padding: SPACING.md,

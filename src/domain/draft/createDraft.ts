@@ -90,9 +90,9 @@ export function createDraft(id: string, source: DraftSource, now: Date): Draft {
   const uncertainFields = (source.uncertainFields ?? []).map((field) =>
     TITLE_ALIASES.includes(field) ? 'title' : field,
   );
-  const durationAlternativesSec = uncertainFields.includes('durationSec')
-    ? listUnitAlternatives(values.durationSec)
-    : undefined;
+  // Only an appliance's display leaves the units open. A range on a packet is uncertain for another reason.
+  const hasUnsettledUnits = values.isAlreadyRunning && uncertainFields.includes('durationSec');
+  const durationAlternativesSec = hasUnsettledUnits ? listUnitAlternatives(values.durationSec) : undefined;
   return { id, values, uncertainFields, durationAlternativesSec, status: 'editing' };
 }
 

@@ -73,7 +73,7 @@ test('the review of a pickup, and its saved state', async ({ page }) => {
 });
 
 test('the review of a countdown with unsettled units', async ({ page }) => {
-  const fields = { durationSec: 5100, label: 'Washing machine', typeId: 'laundry' };
+  const fields = { durationSec: 5100, label: 'Washing machine', typeId: 'laundry', isAlreadyRunning: true };
   await reviewResult(page, { kind: 'countdown', fields, uncertainFields: ['durationSec'] }, 'washer.jpg');
   await captureScreen(page, 'review-countdown');
 });

@@ -58,7 +58,7 @@ export const capture = {
   },
   history: {
     title: 'Session history',
-    footnote: 'This list clears when Snapdue restarts. Saved items stay.',
+    footnote: 'This list clears when Snapdue restarts.\nSaved items stay.',
     emptyTitle: 'No photos read yet',
     emptyBody: 'Photos you snap show here until Snapdue restarts, so you can go back to any of them.',
     statuses: {
