@@ -5,6 +5,7 @@ import type { Services } from '../src/services/Services';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { readDevSettings } from './devSettings';
 import { createFakeRecognizer } from './fakes/createFakeRecognizer';
+import { createFakeTranscriber } from './fakes/createFakeTranscriber';
 import { buildSampleRecords } from './sampleRecords';
 import { seedStorage } from './seedStorage';
 
@@ -17,6 +18,8 @@ export async function createDevServices(): Promise<Services> {
   const services = createDeviceServices(backendUrl);
   if (Platform.OS === 'web') Object.assign(services, await createBrowserServices(backendUrl));
   if (settings.recognizer) services.recognizer = createFakeRecognizer(settings.recognizer);
+  if (settings.transcriber)
+    services.transcriber = createFakeTranscriber(settings.transcriber, settings.transcript);
   if (settings.sampleData) await seedStorage(services.storage, buildSampleRecords(new Date()));
   return services;
 }

@@ -3,6 +3,7 @@ import type { Services } from '../../src/services/Services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserLocator } from './browserLocator';
 import { createBrowserBackupFiles } from './createBrowserBackupFiles';
+import { createBrowserMicrophone } from './createBrowserMicrophone';
 import { createBrowserPhotoFiles, fetchBlob } from './createBrowserPhotoFiles';
 
 /** Stand-ins for what a browser lacks. Every other service is the phone's own. */
@@ -11,6 +12,7 @@ export async function createBrowserServices(backendUrl: string): Promise<Partial
     photoFiles: await createBrowserPhotoFiles(),
     backupFiles: createBrowserBackupFiles(),
     recognizer: createHttpRecognizer(backendUrl, fetchBlob),
+    microphone: createBrowserMicrophone(),
     locator: browserLocator,
     DateTimePicker: BrowserDateTimePicker,
     applyNativeTheme(theme) {

@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
 import type { Recognizer } from '../api/Recognizer';
+import type { Transcriber } from '../api/Transcriber';
 import type { Settings } from '../domain/settings';
 import type { BackupFiles } from './backup/BackupFiles';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { Feedback } from './feedback';
 import type { Locator } from './locator';
+import type { Microphone } from './microphone';
 import type { PhotoFiles } from './PhotoFiles';
 import type { Region } from './region';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -17,6 +19,8 @@ export interface Services {
   photoFiles: PhotoFiles;
   backupFiles: BackupFiles;
   recognizer: Recognizer;
+  transcriber: Transcriber;
+  microphone: Microphone;
   locator: Locator;
   feedback: Feedback;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -3,12 +3,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { Appearance, Linking } from 'react-native';
 import { createHttpRecognizer } from '../api/createHttpRecognizer';
+import { createWebSocketTranscriber } from '../api/createWebSocketTranscriber';
 import { deviceBackupFiles } from './backup/deviceBackupFiles';
 import { DateTimePicker } from './DateTimePicker';
 import { devicePhotoFiles } from './devicePhotoFiles';
 import { createDeviceFeedback } from './feedback';
 import { keepScreenAwake } from './keepScreenAwake';
 import { deviceLocator } from './locator';
+import { createDeviceMicrophone } from './microphone';
 import { pickPhoto } from './pickPhoto';
 import { getRegion } from './region';
 import type { Services } from './Services';
@@ -16,13 +18,18 @@ import { watchForeground } from './watchForeground';
 import { watchNetwork } from './watchNetwork';
 
 export function createDeviceServices(backendUrl: string): Services {
+  const microphone = createDeviceMicrophone();
+  const feedback = createDeviceFeedback();
   return {
     storage: AsyncStorage,
     photoFiles: devicePhotoFiles,
     backupFiles: deviceBackupFiles,
     recognizer: createHttpRecognizer(backendUrl),
+    transcriber: createWebSocketTranscriber(backendUrl),
+    microphone,
     locator: deviceLocator,
-    feedback: createDeviceFeedback(),
+    // The chime switches the iOS audio session to playback, which would cut off a recording.
+    feedback: { ...feedback, playChime: () => microphone.waitUntilIdle().then(feedback.playChime) },
     DateTimePicker,
     pickPhoto,
     watchNetwork,

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import { createFakeBackupFiles } from './createFakeBackupFiles';
 import { createFakeLocator } from './createFakeLocator';
+import { createFakeMicrophone } from './createFakeMicrophone';
 import { createFakePhotoFiles } from './createFakePhotoFiles';
 import { createFakeRecognizer } from './createFakeRecognizer';
 import { createFakeStorage } from './createFakeStorage';
+import { createFakeTranscriber } from './createFakeTranscriber';
 
 let idCount = 0;
 
@@ -37,6 +39,8 @@ export function createFakeServices(overrides = {}) {
     photoFiles: createFakePhotoFiles(),
     backupFiles: createFakeBackupFiles(),
     recognizer: createFakeRecognizer(),
+    transcriber: createFakeTranscriber(),
+    microphone: createFakeMicrophone(),
     locator: createFakeLocator(),
     feedback: { playHaptic: jest.fn(), playChime: jest.fn() },
     DateTimePicker: FakeDateTimePicker,

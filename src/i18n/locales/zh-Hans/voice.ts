@@ -1,1 +1,48 @@
-export const voice = {};
+export const voice = {
+  notice: {
+    title: '语音如何识别',
+    body: '按住按钮时，你的语音会发送到 Snapdue 的服务器转成文字，服务器不会保留。你保存的内容只留在这部手机上。目前仅支持英语。',
+  },
+  setUp: '开启语音',
+  prompt: { title: '说出事项和时间', body: '语音和文字指令目前仅支持英语，例如：' },
+  offline: '语音需要联网，你仍可以打字。',
+  startRecording: '开始录音',
+  stopRecording: '停止录音',
+  listening: '正在聆听…',
+  hints: {
+    disabled: { action: '请稍候', detail: '正在等待麦克风' },
+    ready: { action: '按住，用英语说', detail: '在安静的地方效果更好' },
+    releasedEarly: { action: '说话时请一直按住', detail: '说完再松开' },
+    listening: { action: '说完后松开', detail: '滑开手指可取消' },
+    cancelPending: { action: '松开即取消', detail: '滑回按钮可继续' },
+    finishing: { action: '正在整理…', detail: '麦克风已关闭' },
+  },
+  typeInstead: '改用打字',
+  typing: {
+    title: '输入文字',
+    label: '事项和时间（仅支持英语）',
+    placeholder: '例如：Dentist on Friday at 3',
+  },
+  transcript: '你的原话',
+  correct: '修改文字',
+  fillInManually: '手动填写',
+  tryAgain: '再试一次',
+  denied: {
+    title: '麦克风权限已关闭',
+    body: '请在“设置”中允许使用麦克风。麦克风只在录音时开启。',
+  },
+  failures: {
+    notEnoughDetail: {
+      title: '信息不足',
+      body: '没有创建任何内容。目前仅支持英语，请说明事项和时间，例如“Call Sam tomorrow at five”。',
+    },
+    silence: { title: '没有听到声音', body: '说话时请一直按住按钮，靠近手机，并使用英语。' },
+    interrupted: { title: '录音已停止', body: '录音被打断了，此前说的内容显示在上方。' },
+    microphoneError: { title: '麦克风未能启动', body: '可能有通话或其他应用正在使用麦克风。' },
+    unreachable: { title: '无法连接', body: '无法连接 Snapdue 的服务器。请检查网络后重试。' },
+    dropped: { title: '连接已中断', body: '后半段可能没有识别到。请手动填写，或再试一次。' },
+    timeout: { title: '等待超时', body: '服务器在 10 秒内没有回应。请手动填写，或再试一次。' },
+    busy: { title: '语音服务正忙', body: '服务器正忙，请稍后重试。' },
+    unavailable: { title: '语音暂不可用', body: '服务器目前无法将语音转成文字，你仍可以手动填写。' },
+  },
+};
