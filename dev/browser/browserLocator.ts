@@ -15,20 +15,23 @@ async function getAccess(): Promise<LocationAccess> {
   return ACCESS_BY_STATE[(await navigator.permissions.query({ name: 'geolocation' })).state];
 }
 
-async function getFix(): Promise<LocationFix> {
-  return toFix(
-    await new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject)),
-  );
-}
-
 /** expo-location's web watch drops updates, so this uses the browser's API directly. */
 export const browserLocator: Locator = {
   getAccess,
-  getFix,
-  // A browser asks for the permission at the first request for a position.
-  requestAccess: () => getFix().then(getAccess, getAccess),
-  async watchFixes(onFix) {
-    const watchId = navigator.geolocation.watchPosition((position) => onFix(toFix(position)));
+  // A browser asks for the permission at the first request for a position, and then times that request.
+  async requestAccess() {
+    await new Promise((resolve) =>
+      navigator.geolocation.getCurrentPosition(resolve, resolve, { timeout: 1000 }),
+    );
+    return getAccess();
+  },
+  // A browser has no location switch, and never reports `servicesOff`.
+  enableServices: async () => undefined,
+  async watchFixes(onFix, onError) {
+    // Without maximumAge, a second watch gets nothing until the position changes.
+    const watchId = navigator.geolocation.watchPosition((position) => onFix(toFix(position)), onError, {
+      maximumAge: Infinity,
+    });
     return () => navigator.geolocation.clearWatch(watchId);
   },
 };

@@ -1,30 +1,58 @@
-import type { LocationFix } from '../domain/location';
+import type { LocatedRecordRef, LocationChoice, LocationFix } from '../domain/location';
 import type { Stores } from './createStores';
 import { findRecord } from './records';
 
-interface LocatedRecordRef {
-  collection: 'places' | 'pickups';
-  id: string;
+function stopLocating({ location }: Stores, id: string): void {
+  location.setState(({ locatingIds }) => ({ locatingIds: locatingIds.filter((other) => other !== id) }));
 }
 
-/** Gives saved records the position of their capture, or else the next fix. Asks for permission if needed. */
-export async function attachCurrentLocation(
+async function locateRecords(
   stores: Stores,
   refs: LocatedRecordRef[],
   captureFix?: LocationFix,
 ): Promise<void> {
   const { location } = stores;
-  if (refs.length === 0) return;
   if (location.getState().access === 'notAsked') await location.getState().requestAccess();
-  const fix = captureFix ?? (await location.getState().findFix());
-  if (!fix) return;
+  if (location.getState().access !== 'granted') return;
 
-  for (const { collection, id } of refs) {
-    // A location that the record already has, or that the user chose meanwhile, is kept.
-    if (findRecord(stores, collection, id)?.lat !== undefined) continue;
-    location.setState((state) => ({
-      savedFixTimestampsMs: { ...state.savedFixTimestampsMs, [id]: fix.timestampMs },
-    }));
+  const getLatitude = ({ collection, id }: LocatedRecordRef): number | undefined =>
+    findRecord(stores, collection, id)?.lat;
+  const initialLatitudes = refs.map(getLatitude);
+  location.setState(({ locatingIds }) => ({ locatingIds: [...locatingIds, ...refs.map(({ id }) => id)] }));
+  const fix = captureFix ?? (await location.getState().findFix());
+
+  refs.forEach((ref, index) => {
+    const { collection, id } = ref;
+    const { locatingIds, savedFixTimestampsMs } = location.getState();
+    stopLocating(stores, id);
+    // The user's choice in the meantime is kept, whether made on the detail screen or in the form.
+    const isSuperseded = !locatingIds.includes(id) || getLatitude(ref) !== initialLatitudes[index];
+    if (isSuperseded || !findRecord(stores, collection, id)) return;
+    if (!fix) return location.setState({ unlocatedRef: { collection, id } });
+    location.setState({ savedFixTimestampsMs: { ...savedFixTimestampsMs, [id]: fix.timestampMs } });
     stores[collection].getState().update(id, { lat: fix.lat, lng: fix.lng });
-  }
+  });
+}
+
+/**
+ * Gives saved records the position of their capture, or else the next fix, and asks for permission if
+ * needed. A pickup that was saved again keeps the location that it has.
+ */
+export async function attachCurrentLocation(
+  stores: Stores,
+  refs: LocatedRecordRef[],
+  captureFix?: LocationFix,
+): Promise<void> {
+  const unlocatedRefs = refs.filter(
+    ({ collection, id }) => findRecord(stores, collection, id)?.lat === undefined,
+  );
+  if (unlocatedRefs.length > 0) await locateRecords(stores, unlocatedRefs, captureFix);
+}
+
+/** For `current`, the record keeps its location until a fix arrives. */
+export function setRecordLocation(stores: Stores, ref: LocatedRecordRef, choice: LocationChoice): void {
+  if (choice.type === 'current') return void locateRecords(stores, [ref]);
+  const coordinates = choice.type === 'saved' ? choice : undefined;
+  stopLocating(stores, ref.id);
+  stores[ref.collection].getState().update(ref.id, { lat: coordinates?.lat, lng: coordinates?.lng });
 }

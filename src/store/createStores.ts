@@ -7,6 +7,7 @@ import { createDeviceStore, type DeviceState } from './deviceStore';
 import { createLocationStore, type LocationState } from './locationStore';
 import { createOverlayStore, type OverlayState } from './overlayStore';
 import { createPersistenceStore, type PersistenceState } from './persistenceStore';
+import { createProximityStore, type ProximityState } from './proximityStore';
 import { createRecordStore, createRecordStores, type RecordStore, type RecordStores } from './recordStore';
 
 /** The record stores are persisted. Everything added here lasts for one session of the app. */
@@ -18,6 +19,7 @@ export interface Stores extends RecordStores {
   device: StoreApi<DeviceState>;
   overlay: StoreApi<OverlayState>;
   location: StoreApi<LocationState>;
+  proximity: StoreApi<ProximityState>;
   analyses: RecordStore<Analysis>;
   /** The request of each running analysis, by analysis id. */
   analysisRequests: Map<string, AbortController>;
@@ -29,6 +31,7 @@ export interface Stores extends RecordStores {
 export function createStores(services: Services): Stores {
   const recordStores = createRecordStores();
   const persistence = createPersistenceStore(services.storage, recordStores);
+  const location = createLocationStore(services.locator);
   return {
     ...recordStores,
     services,
@@ -37,7 +40,8 @@ export function createStores(services: Services): Stores {
     backup: createBackupStore({ ...recordStores, persistence, services }),
     device: createDeviceStore(services),
     overlay: createOverlayStore(),
-    location: createLocationStore(services.locator),
+    location,
+    proximity: createProximityStore({ ...recordStores, location }),
     analyses: createRecordStore(),
     analysisRequests: new Map(),
     drafts: createRecordStore(),

@@ -6,29 +6,24 @@ export function createFakeLocator({
 } = {}) {
   const listeners = new Set<(fix) => void>();
   const toFix = (coordinates) => ({ accuracyM: 10, timestampMs: Date.now(), ...coordinates });
+  let lastFix = position && toFix(position);
 
   const locator = {
     access,
-    position,
     listeners,
     getAccess: async () => locator.access,
     requestAccess: jest.fn(async () => (locator.access = accessAfterRequest)),
-    // Without a position, the fix arrives at the next moveTo.
-    getFix: () =>
-      new Promise((resolve) => {
-        if (locator.position) return resolve(toFix(locator.position));
-        listeners.add(function resolveOnce(fix) {
-          listeners.delete(resolveOnce);
-          resolve(fix);
-        });
-      }),
+    enableServices: jest.fn(async () => void (locator.access = 'granted')),
+    // Without a position, the first fix arrives at the next moveTo.
     async watchFixes(onFix) {
       listeners.add(onFix);
+      await Promise.resolve();
+      if (lastFix) onFix(lastFix);
       return () => listeners.delete(onFix);
     },
     moveTo(coordinates) {
-      locator.position = coordinates;
-      [...listeners].forEach((listener) => listener(toFix(coordinates)));
+      lastFix = toFix(coordinates);
+      [...listeners].forEach((listener) => listener(lastFix));
     },
   };
   return locator;

@@ -1,1 +1,26 @@
-export const pickup = {};
+export const pickup = {
+  title: 'Pickups',
+  add: 'Add a pickup',
+  status: 'Status',
+  statuses: { pending: 'Waiting', collected: 'Collected' },
+  added: 'Added',
+  since: 'since %{day}',
+  sinceToday: 'since today',
+  sinceYesterday: 'since yesterday',
+  collectedOn: 'Collected · %{day}',
+  noLocation: 'no location saved',
+  collect: 'Collected',
+  collectCode: 'Collected: %{code}',
+  reopen: 'Not collected yet',
+  deleteCode: 'Delete %{code}',
+  copyCode: 'Copy %{code}',
+  copied: 'Code copied',
+  marked: { collected: 'Parcel marked as collected', pending: 'Parcel moved back to Waiting' },
+  empty: {
+    pending: {
+      title: 'No parcels waiting',
+      body: 'Snap a parcel notice or type its code. It will be on your screen when you reach the locker.',
+    },
+    collected: { title: 'Nothing collected yet', body: 'Parcels move here when you mark them as collected.' },
+  },
+};

@@ -1,1 +1,23 @@
-export const pickup = {};
+export const pickup = {
+  title: '取件',
+  add: '添加取件',
+  status: '状态',
+  statuses: { pending: '待取件', collected: '已取件' },
+  added: '添加于',
+  since: '%{day}添加',
+  sinceToday: '今天添加',
+  sinceYesterday: '昨天添加',
+  collectedOn: '已取件 · %{day}',
+  noLocation: '未保存位置',
+  collect: '已取件',
+  collectCode: '已取件：%{code}',
+  reopen: '还没有取',
+  deleteCode: '删除 %{code}',
+  copyCode: '复制 %{code}',
+  copied: '已复制取件码',
+  marked: { collected: '已标记为已取件', pending: '已移回待取件' },
+  empty: {
+    pending: { title: '没有待取的包裹', body: '拍下取件通知或输入取件码，走到取件点时它就会出现在屏幕上。' },
+    collected: { title: '还没有取过件', body: '标记为已取件的包裹会移到这里。' },
+  },
+};

@@ -1,0 +1,1 @@
+export { PickupListScreen as default } from '../../src/components/pickup/PickupListScreen';
