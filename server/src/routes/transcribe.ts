@@ -4,6 +4,7 @@ import { CLOSE_CODES } from '@snapdue/common/transcription';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
 
+import { ApiError } from '../ApiError';
 import { EngineBusyError, type SpeechEngine } from '../speech/SpeechEngine';
 import { MAX_AUDIO_BYTES, TranscriptionConnection } from '../speech/TranscriptionConnection';
 
@@ -23,10 +24,9 @@ export async function transcribeRoute(
   const checkRateLimit = app.createRateLimit();
   const rateLimitedRequests = new WeakSet<FastifyRequest>();
 
-  app.addHook('preHandler', async (request, reply) => {
+  app.addHook('preHandler', async (request) => {
     if (!isOriginAllowed(request, allowedOrigins)) {
-      const error = { code: 'origin_not_allowed', message: 'The Origin header is not in ALLOWED_ORIGINS' };
-      return reply.code(403).send({ error });
+      throw new ApiError('origin_not_allowed', 'The Origin header is not in ALLOWED_ORIGINS');
     }
     const limit = await checkRateLimit(request);
     if (!limit.isAllowed && limit.isExceeded) rateLimitedRequests.add(request);

@@ -7,8 +7,8 @@ const DETECT_FILE_TYPE = 0;
 const GENERAL_MODEL_NAME = 'general';
 // The library returns probabilities as logarithms to this base.
 const LOG_BASE = 1.0001;
-// Bounds the gain of a word that only the command model knows.
-const MIN_GENERAL_PROBABILITY = 1e-7;
+// Keeps one rare word of the phrase lists from outweighing the rest of a sentence.
+const MIN_GENERAL_PROBABILITY = 1e-5;
 
 /** The general English model and the command model, as one model for the decoder. */
 export class MixedLanguageModel {

@@ -29,6 +29,7 @@ const SPHINXBASE_PROTOTYPES = {
   ngram_model_set_select: 'void *ngram_model_set_select(void *set, const char *name)',
   ngram_model_set_interp: 'void *ngram_model_set_interp(void *set, const char **names, const float *weights)',
   ngram_prob: 'int ngram_prob(void *model, const char **word_then_history, int count)',
+  fe_create_2d: 'void *fe_create_2d(int row_count, int column_count, int element_bytes)',
   fe_free_2d: 'void fe_free_2d(void *frames)',
 };
 

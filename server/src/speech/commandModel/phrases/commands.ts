@@ -51,11 +51,13 @@ export const COMMAND_RULES: Grammar = {
   taskReminder: splitPhrases(`
     10: {remindMe} to {task} {when}, 4: {remindMe} {when} to {task}, 2: {when} remind me to {task}
     6: {task} {when}, 3: {mustDo} {task} {when}, {when} [{mustDo}] {task}
+    2: remind me in {duration} to {task}
     {create} a reminder for {whenAfterFor} to {task}, remind me [that] i (need|have) to {task} {when}
   `),
   eventReminder: splitPhrases(`
     7: {event} {when}, 3: (i have|i have|i've got|we have|there's) [(a|an)] {event} {when}
     3: remind me (about|about|of) [(the|my)] {event} {when}, 2: (my|the|our) {event} (is|is|starts) {when}
+    (add|create|schedule) [an] (event|appointment) [(for|called)] {event} {when}
     3: (add|put|schedule|book) [(a|my|the)] {event} ({when}|{when}|for {whenAfterFor})
     2: (add|put) {event} (to|on|in) (my|my|the) (calendar|calendar|schedule) ({when}|for {whenAfterFor})
     (add|put) {event} {when} (to|on|in) my (calendar|schedule), {create} a reminder for [(my|the)] {event} {when}

@@ -12,10 +12,10 @@ export const TIME_RULES: Grammar = {
     '2: five, 3: ten, 3: fifteen, 3: twenty, twenty five, 3: thirty, forty, 2: forty five',
   ),
   number: splitPhrases(`
-    7: {digit}, 5: {roundNumber}, 3: {teen}, {tens}, 2: {tens} {digit}, (sixty|seventy five|eighty|ninety|ninety)
+    7: {digit}, 5: {roundNumber}, 3: {teen}, 2: {tens}, 2: {tens} {digit}, (sixty|seventy five|eighty|ninety|ninety)
   `),
   duration: splitPhrases(`
-    20: {number} minutes, 4: {number} seconds, 4: {hour} hours, 2: (an|one) hour, (a|one) minute
+    20: {number} minutes, {number} mins, 4: {number} seconds, 4: {hour} hours, 2: (an|one) hour, (a|one) minute
     2: half an hour, (a half hour|half a minute|a quarter of an hour|three quarters of an hour)
     2: (an hour|an hour|one hour|a minute) and a half, 2: {digit} and a half (minutes|hours)
     2: (an hour|one hour|{digit} hours) [and] {number} minutes, (an|one) hour [and] {roundNumber}
