@@ -13,7 +13,7 @@ export function useTimerLimitBanner(): () => void {
     feedback.playHaptic('warning');
     showBanner({
       id: 'timerLimit',
-      icon: 'timer',
+      icon: 'hourglass',
       tone: 'countdown',
       title: t('countdown.limit.title', { limit }),
       body: t('countdown.limit.body'),

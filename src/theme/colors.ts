@@ -12,9 +12,13 @@ interface ToneColors {
 
 const lightColors = {
   background: '#F8F7F5',
+  /** The clear end of a fade into the background. */
+  backgroundClear: '#F8F7F500',
   surface: '#FFFFFF',
   fill: '#EFEDE9',
   border: '#E6E3DE',
+  /** The border of what floats over other surfaces, where dark mode shows no shadow. */
+  floatingBorder: '#E6E3DE',
   text: '#262422',
   textMuted: '#6B6864',
   accent: '#CF3A2A',
@@ -45,9 +49,11 @@ export type Colors = Record<ColorToken, string>;
 const darkColors: Colors = {
   ...lightColors,
   background: '#1A1918',
+  backgroundClear: '#1A191800',
   surface: '#282624',
   fill: '#353230',
   border: '#383532',
+  floatingBorder: '#57534E',
   text: '#F8F7F5',
   textMuted: '#ABA7A1',
   accent: '#FF8B7B',

@@ -4,7 +4,7 @@ import type { Tone } from './colors';
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 export const TONE_ICONS: Record<Tone, IconName> = {
-  countdown: 'timer',
+  countdown: 'hourglass',
   pickup: 'cube',
   place: 'location',
   travel: 'airplane',

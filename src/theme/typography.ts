@@ -31,6 +31,26 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+function buildSystemFontStyle(variant: TextVariant, fontWeight: TextStyle['fontWeight']): TextStyle {
+  const { fontSize, lineHeight } = TEXT_STYLES[variant];
+  return { fontSize, lineHeight, fontWeight };
+}
+
+/** The bundled font has no Chinese glyphs, and their fallback ignores its weight. Figures keep the bundled font. */
+export const CHINESE_TEXT_STYLES: Record<TextVariant, TextStyle> = {
+  display: TEXT_STYLES.display,
+  figure: TEXT_STYLES.figure,
+  title: buildSystemFontStyle('title', '700'),
+  heading: buildSystemFontStyle('heading', '700'),
+  section: buildSystemFontStyle('section', '700'),
+  button: buildSystemFontStyle('button', '600'),
+  label: buildSystemFontStyle('label', '500'),
+  body: buildSystemFontStyle('body', '400'),
+  captionStrong: buildSystemFontStyle('captionStrong', '500'),
+  caption: buildSystemFontStyle('caption', '400'),
+  micro: buildSystemFontStyle('micro', '500'),
+};
+
 /** How far the system's font size setting may enlarge each variant. Large text needs less. */
 export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   display: 1,

@@ -5,7 +5,7 @@ import type { IconName } from '../../theme/icons';
 import { PhotoCard } from '../photo/PhotoCard';
 
 const BADGE_ICONS: Record<NonNullable<Analysis['resultKind']>, IconName> = {
-  countdown: 'timer',
+  countdown: 'hourglass',
   reminder: 'calendar-clear',
   place: 'location',
   pickup: 'cube',

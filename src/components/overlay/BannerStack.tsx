@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.md,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.floatingBorder,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 28px ${colors.shadow}`,
   },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -43,7 +43,11 @@ export function ToastHost(): ReactElement {
   const toast = useStore(overlay, (state) => state.toast);
   const clearance = useStore(overlay, (state) => state.toastClearance);
   const bottom = Math.max(clearance, getBottomOffset(useSafeAreaInsets().bottom));
-  return <View style={[styles.anchor, { bottom }]}>{toast && <ToastBar toast={toast} />}</View>;
+  return (
+    <KeyboardStickyView style={[styles.anchor, { bottom }]}>
+      {toast && <ToastBar toast={toast} />}
+    </KeyboardStickyView>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

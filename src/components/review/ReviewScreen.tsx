@@ -1,63 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 import type { Draft } from '../../domain/draft/Draft';
 import { openReviewedDraft, useOpenForm } from '../../hooks/useOpenForm';
-import { useOverlay, useStores } from '../../hooks/useStores';
+import { useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
-import { SPACING } from '../../theme/spacing';
 import { DraftFields } from '../form/DraftFields';
 import { SaveButton } from '../form/SaveButton';
 import { NotFoundScreen } from '../shell/FailureScreens';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
-import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { ScrollScreen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { ReviewItemList } from './ReviewItemList';
 
 function isMedicineSchedule({ values }: Draft): boolean {
   return values.kind === 'reminder' && values.category === 'medicine' && values.repeat !== 'none';
-}
-
-interface ItemHeaderProps {
-  draft: Draft;
-  title: string;
-}
-
-function ItemHeader({ draft, title }: ItemHeaderProps): ReactElement {
-  const t = useTranslation();
-  const { showToast } = useOverlay();
-  const { update } = useStores().drafts.getInitialState();
-
-  function dropItem(): void {
-    update(draft.id, { reviewId: undefined });
-    showToast({
-      message: t('review.itemRemoved'),
-      action: { label: t('common.undo'), onPress: () => update(draft.id, { reviewId: draft.reviewId }) },
-    });
-  }
-
-  return (
-    <View style={styles.itemHeader}>
-      <Text variant="section" role="heading" style={styles.itemTitle}>
-        {title}
-      </Text>
-      <IconButton
-        variant="plain"
-        icon="create-outline"
-        label={`${t('common.edit')}: ${title}`}
-        onPress={() => openReviewedDraft(draft.id)}
-      />
-      <IconButton
-        variant="plain"
-        icon="trash-outline"
-        label={`${t('review.remove')}: ${title}`}
-        onPress={dropItem}
-      />
-    </View>
-  );
 }
 
 interface ReviewScreenProps {
@@ -106,28 +65,11 @@ export function ReviewScreen({ reviewId, children }: ReviewScreenProps): ReactEl
       {drafts.some(isMedicineSchedule) && (
         <Notice variant="warning" icon="medkit" message={t('review.checkMedicine')} />
       )}
-      {drafts.map((draft, index) => (
-        <View key={draft.id}>
-          {hasSeveralItems && (
-            <ItemHeader
-              draft={draft}
-              title={t('review.itemTitle', { index: index + 1, total: drafts.length })}
-            />
-          )}
-          <DraftFields draft={draft} isCompact />
-        </View>
-      ))}
+      {hasSeveralItems ? <ReviewItemList drafts={drafts} /> : <DraftFields draft={firstDraft} isCompact />}
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  itemHeader: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.xs,
-    paddingBottom: SPACING.xs,
-  },
-  itemTitle: { flex: 1 },
   manualButton: { paddingHorizontal: 0 },
 });

@@ -13,6 +13,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useDevice, useOverlay, useSetting } from '../../hooks/useStores';
 import { useFormatter, useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
+import { Button } from '../ui/Button';
 import { RowGroupCell } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -57,17 +58,23 @@ export function ScheduleScreen(): ReactElement {
     [reminders, countdowns, hideCompletedReminders, hideCompletedCountdowns, fromDate, toDate],
   );
 
-  function renderRow(row: ScheduleRow, index: number): ReactElement {
+  const selectToday = (): void => setPickedDate(undefined);
+
+  function selectDate(date: string): void {
+    setPickedDate(date);
+    // The week view already lists all of its days, so choosing one opens it.
+    if (view === 'week') setView('day');
+  }
+
+  function renderRow(row: ScheduleRow): ReactElement {
     switch (row.type) {
-      case 'dayHeading': {
-        const offersToday = index === 0 && selectedDate !== today;
+      case 'dayHeading':
         return (
           <DayHeading
             date={row.date}
-            onSelectToday={offersToday ? () => setPickedDate(undefined) : undefined}
+            onSelectToday={view !== 'week' && row.date !== today ? selectToday : undefined}
           />
         );
-      }
       case 'emptyDay':
         return <EmptyDayRow date={row.date} />;
       case 'agendaEntry':
@@ -117,7 +124,7 @@ export function ScheduleScreen(): ReactElement {
     >
       <FlatList
         data={listScheduleRows(schedule, view, selectedDate, visibleDates)}
-        renderItem={({ item, index }) => renderRow(item, index)}
+        renderItem={({ item }) => renderRow(item)}
         initialNumToRender={16}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
@@ -132,8 +139,11 @@ export function ScheduleScreen(): ReactElement {
               weeks={weeks}
               schedule={schedule}
               selectedDate={selectedDate}
-              onSelect={setPickedDate}
+              onSelect={selectDate}
             />
+            {view === 'week' && !visibleDates.includes(today) && (
+              <Button variant="secondary" size="small" label={t('common.today')} onPress={selectToday} />
+            )}
           </View>
         }
       />

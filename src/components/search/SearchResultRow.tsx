@@ -8,12 +8,14 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { joinDetails } from '../../utils/joinDetails';
 import { CountdownRow } from '../countdown/CountdownRow';
 import { RecordThumbnail } from '../photo/RecordThumbnail';
+import { useHoursText } from '../place/useHoursText';
 import { OccurrenceRow } from '../reminder/OccurrenceRow';
 import { ListRow } from '../ui/ListRow';
 
 export function SearchResultRow({ record }: { record: RecordOf<ItemCollection> }): ReactElement {
   const t = useTranslation();
   const now = useNow();
+  const { describeToday } = useHoursText();
   const { id, photoUri } = record;
 
   if ('title' in record) return <OccurrenceRow occurrence={resolveOccurrence(record, undefined, now)} />;
@@ -35,7 +37,7 @@ export function SearchResultRow({ record }: { record: RecordOf<ItemCollection> }
   return (
     <ListRow
       title={record.name}
-      subtitle={record.features}
+      subtitle={joinDetails(describeToday(record.hours), record.features)}
       trailing={<RecordThumbnail tone="place" photoUri={photoUri} />}
       onPress={() => openRecord({ collection: 'places', id })}
     />

@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getTabBarClearance } from '../../constants/layout';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
-import { createThemedStyles } from '../../theme/useTheme';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { Text } from './Text';
 
 interface TabScreenProps {
@@ -19,7 +20,9 @@ interface TabScreenProps {
 export function TabScreen({ overline, title, actions, children }: TabScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useToastClearance(getTabBarClearance(insets.bottom));
+  const { colors } = useTheme();
+  const tabBarClearance = getTabBarClearance(insets.bottom);
+  useToastClearance(tabBarClearance);
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top + SPACING.md }]}>
@@ -34,6 +37,11 @@ export function TabScreen({ overline, title, actions, children }: TabScreenProps
         {actions}
       </View>
       {children}
+      <LinearGradient
+        colors={[colors.backgroundClear, colors.background]}
+        locations={[0, 0.4]}
+        style={[styles.fade, { height: tabBarClearance + SPACING.md }]}
+      />
     </View>
   );
 }
@@ -52,6 +60,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.md,
   },
+  // Content that scrolls behind the floating tab bar fades out, so that none shows around it.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   titles: { flex: 1, paddingLeft: SPACING.xs },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
 }));

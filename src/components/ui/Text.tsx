@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorToken } from '../../theme/colors';
-import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALES, type TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
+import { useTextStyle } from './useTextStyle';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,10 +13,11 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const textStyle = useTextStyle(variant);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
+      style={[textStyle, { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );

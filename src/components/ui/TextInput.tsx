@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, TextInput as NativeTextInput } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/spacing';
-import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALES, type TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
+import { useTextStyle } from './useTextStyle';
 
 export interface TextInputProps extends ComponentProps<typeof NativeTextInput> {
   label: string;
@@ -11,8 +12,9 @@ export interface TextInputProps extends ComponentProps<typeof NativeTextInput> {
 
 export function TextInput({ label, variant = 'label', style, ...props }: TextInputProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const textStyle = useTextStyle(variant);
   // On iOS a line height moves the text of a single-line input off centre.
-  const lineHeight = props.multiline ? TEXT_STYLES[variant].lineHeight : undefined;
+  const lineHeight = props.multiline ? textStyle.lineHeight : undefined;
   return (
     <NativeTextInput
       aria-label={label}
@@ -20,7 +22,7 @@ export function TextInput({ label, variant = 'label', style, ...props }: TextInp
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       keyboardAppearance={scheme}
-      style={[{ ...TEXT_STYLES[variant], lineHeight, color: colors.text }, styles.input, style]}
+      style={[{ ...textStyle, lineHeight, color: colors.text }, styles.input, style]}
       {...props}
     />
   );

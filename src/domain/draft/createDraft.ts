@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { listUnitAlternatives } from '../countdown/listUnitAlternatives';
 import { GENERAL_TYPE_ID } from '../countdown/types';
 import { toLocalDate, toLocalTime } from '../localDate';
-import type { Coordinates, LocationChoice } from '../location';
+import { toLocationChoice } from '../location';
 import type { ItemCollection } from '../recordRef';
 import type { RecordOf } from '../records';
 import type { Draft, DraftKind, DraftValues } from './Draft';
@@ -94,10 +94,6 @@ export function createDraft(id: string, source: DraftSource, now: Date): Draft {
   const hasUnsettledUnits = values.isAlreadyRunning && uncertainFields.includes('durationSec');
   const durationAlternativesSec = hasUnsettledUnits ? listUnitAlternatives(values.durationSec) : undefined;
   return { id, values, uncertainFields, durationAlternativesSec, status: 'editing' };
-}
-
-function toLocationChoice({ lat, lng }: Partial<Coordinates>): LocationChoice {
-  return lat === undefined || lng === undefined ? { type: 'none' } : { type: 'saved', lat, lng };
 }
 
 export function createEditDraft(

@@ -189,6 +189,7 @@ describe('the limit of five', () => {
       records: { countdowns: [...buildRunning(4), buildCountdown()], countdownTypes: [teaHabit] },
     });
     const app = await first.relaunch({ afterMs: 600_000 });
+    await advanceTime(1000);
     await press('OK');
 
     await press(/^Start Tea/);
