@@ -2,6 +2,7 @@ import { resizeImage, type RgbImage } from './decodeImage';
 import { findComponents, type Component } from './findComponents';
 import { fitRegion } from './fitRegion';
 import { getArea, getCurveOffset, type Point, type Region } from './geometry';
+import { limitRegions } from './limitRegions';
 import type { OcrModels, PlanarImage } from './models';
 
 const DETECTOR_STRIDE = 32;
@@ -9,7 +10,6 @@ const MAX_UPSCALE = 2;
 const MIN_PIXEL_COUNT = 12;
 const MIN_MEAN_PROBABILITY = 0.5;
 const UNCLIP_RATIO = 1.6;
-const MAX_REGION_COUNT = 300;
 
 // PaddleOCR applies the ImageNet statistics to the blue, green and red planes, in that order.
 const PLANE_STATISTICS = [
@@ -64,11 +64,11 @@ export async function detectRegions(
     await resizeImage(image, scaleToStride(image.width), scaleToStride(image.height)),
   );
 
-  return findComponents(await models.detect(input), input.width)
+  const regions = findComponents(await models.detect(input), input.width)
     .filter(isTextComponent)
     .map((component) =>
       toLineRegion(component, { x: image.width / input.width, y: image.height / input.height }),
     )
-    .sort((a, b) => getArea(b) - getArea(a))
-    .slice(0, MAX_REGION_COUNT);
+    .sort((a, b) => getArea(b) - getArea(a));
+  return limitRegions(regions);
 }

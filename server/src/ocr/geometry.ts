@@ -22,6 +22,10 @@ export function getArea({ width, height }: Size): number {
   return width * height;
 }
 
+export function getAspectRatio({ width, height }: Size): number {
+  return width / height;
+}
+
 export function interpolate(start: number, end: number, weight: number): number {
   return start + (end - start) * weight;
 }

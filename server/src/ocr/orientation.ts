@@ -32,18 +32,26 @@ function sumWidths(regions: Region[]): number {
   return regions.reduce((sum, { width }) => sum + width, 0);
 }
 
+function listLines(regions: Region[], areHorizontal: boolean): Region[] {
+  return regions.filter(
+    (region) =>
+      region.width > MIN_LINE_ASPECT_RATIO * region.height && isHorizontal(region) === areHorizontal,
+  );
+}
+
+export function isMostlyVertical(regions: Region[]): boolean {
+  return sumWidths(listLines(regions, false)) > sumWidths(listLines(regions, true));
+}
+
 function scoreLegibility(readings: RegionReading[]): number {
   return readings.reduce((sum, { confidence, text }) => sum + confidence ** 2 * text.length, 0);
 }
 
 /** Returns the direction of most of the aligned `regions`, in clockwise quarter turns from left-to-right. */
 export async function detectQuarterTurns(readRegion: RegionReader, regions: Region[]): Promise<number> {
-  const lines = regions.filter(({ width, height }) => width > MIN_LINE_ASPECT_RATIO * height);
-  const horizontalLines = lines.filter(isHorizontal);
-  const verticalLines = lines.filter((line) => !isHorizontal(line));
-  const isVertical = sumWidths(verticalLines) > sumWidths(horizontalLines);
+  const isVertical = isMostlyVertical(regions);
   const forwardTurns = isVertical ? 1 : 0;
-  const samples = (isVertical ? verticalLines : horizontalLines).slice(0, SAMPLE_COUNT);
+  const samples = listLines(regions, !isVertical).slice(0, SAMPLE_COUNT);
 
   const readings = await Promise.all(samples.map((region) => readRegion(region)));
   const legibleCount = readings.filter(

@@ -1,9 +1,9 @@
 import { createCorruptImageError } from './decodeImage';
-import { getArea, type Region } from './geometry';
+import { getArea, getAspectRatio, type Region } from './geometry';
 import { layOutPage, stackPages } from './layOutPage';
 import { isRegionRead, mergeLines } from './mergeLines';
 import type { TaskRunner } from './ocrTasks';
-import { detectQuarterTurns, isHorizontal } from './orientation';
+import { detectQuarterTurns, isHorizontal, isMostlyVertical } from './orientation';
 import type { RegionReading } from './readRegion';
 import { rereadFlippedLines, rereadNumericLines } from './rereadLines';
 import { PIXEL_COUNTS, scanImage, turnScan, type Scan } from './scanImage';
@@ -13,9 +13,15 @@ import type { TextPage } from './TextLine';
 const SMALL_PRINT_HEIGHT = 16;
 const MIN_CROSSWISE_ASPECT_RATIO = 3;
 
-async function readLines({ readRegion }: Scan, regions: Region[]): Promise<RegionReading[]> {
-  const lines = await Promise.all(regions.map((region) => readRegion(region)));
-  return rereadNumericLines(readRegion, await rereadFlippedLines(readRegion, lines));
+/** Starts with the longest lines, so that the processes finish together. */
+function readRegions({ readRegion }: Scan, regions: Region[]): Promise<RegionReading[]> {
+  const sortedRegions = regions.toSorted((a, b) => getAspectRatio(b) - getAspectRatio(a));
+  return Promise.all(sortedRegions.map((region) => readRegion(region)));
+}
+
+async function readLines(scan: Scan, regions: Region[]): Promise<RegionReading[]> {
+  const lines = await rereadFlippedLines(scan.readRegion, await readRegions(scan, regions));
+  return rereadNumericLines(scan.readRegion, lines);
 }
 
 /** Merges into `lines` what `scan` finds beyond them. */
@@ -56,7 +62,11 @@ export async function* readPages(runTask: TaskRunner, bytes: Uint8Array): AsyncG
   const image = await runTask('decodeImage', bytes);
   if (!image) throw createCorruptImageError();
   const original = await scanImage(runTask, image);
-  const quarterTurns = await detectQuarterTurns(original.readRegion, original.regions);
+  const [quarterTurns] = await Promise.all([
+    detectQuarterTurns(original.readRegion, original.regions),
+    // Horizontal text is seldom upside down, so idle processes read ahead.
+    readRegions(original, isMostlyVertical(original.regions) ? [] : original.regions),
+  ]);
   const upright = await turnScan(runTask, original, quarterTurns);
   let lines = await readLines(upright, upright.regions);
   yield layOutPage(lines, upright.image);

@@ -1,4 +1,5 @@
 import { cutOutRegion } from './cutOutRegion';
+import type { Reading } from './decodeCtc';
 import { rotateImage, type RgbImage } from './decodeImage';
 import type { Region, Size } from './geometry';
 import type { TaskRunner } from './ocrTasks';
@@ -35,18 +36,14 @@ export async function scanImage(
   pixelCount = getDefaultPixelCount(image),
 ): Promise<Scan> {
   const regions = (await runTask('detectRegions', image, pixelCount)).map(alignRegion);
-  // The lines that were read to find the page's direction are not read twice.
-  const plainReadings = new Map<Region, RegionReading>();
+  // The lines that are read to find the page's direction are not read twice.
+  const plainReadings = new Map<Region, Promise<Reading>>();
 
   async function readRegion(region: Region, options?: ReadingOptions): Promise<RegionReading> {
-    const cachedReading = !options && plainReadings.get(region);
-    if (cachedReading) return cachedReading;
-    const reading = {
-      ...(await runTask('readRegion', ...cutOutRegion(image, region), options ?? {})),
-      region,
-    };
+    const cachedReading = options ? undefined : plainReadings.get(region);
+    const reading = cachedReading ?? runTask('readRegion', ...cutOutRegion(image, region), options ?? {});
     if (!options) plainReadings.set(region, reading);
-    return reading;
+    return { ...(await reading), region };
   }
   return { image, regions, readRegion };
 }
