@@ -6,7 +6,7 @@ export function createFakeLocator({
 } = {}) {
   const listeners = new Set<(fix) => void>();
   const toFix = (coordinates) => ({ accuracyM: 10, timestampMs: Date.now(), ...coordinates });
-  let lastFix = position && toFix(position);
+  let lastFix;
 
   const locator = {
     access,
@@ -18,6 +18,7 @@ export function createFakeLocator({
     async watchFixes(onFix) {
       listeners.add(onFix);
       await Promise.resolve();
+      lastFix ??= position && toFix(position);
       if (lastFix) onFix(lastFix);
       return () => listeners.delete(onFix);
     },

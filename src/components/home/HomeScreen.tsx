@@ -8,6 +8,9 @@ import { useCountdownTypes } from '../../hooks/useCountdownTypes';
 import { useRecords } from '../../hooks/useRecords';
 import { useFormatter, useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
+import { PickupsSection } from '../pickup/PickupsSection';
+import { PlacesSection } from '../place/PlacesSection';
+import { ProximityPrompts } from '../proximity/ProximityPrompts';
 import { TodoSection } from '../reminder/TodoSection';
 import { UpcomingSection } from '../reminder/UpcomingSection';
 import { IconButton } from '../ui/IconButton';
@@ -48,10 +51,13 @@ export function HomeScreen(): ReactElement {
       <ScrollView contentContainerStyle={[contentStyle, styles.sections]}>
         {hasContent ? (
           <>
+            <ProximityPrompts />
             <RunningCountdowns />
             <TodoSection />
+            <PickupsSection />
             <UpcomingSection />
             <HabitsSection />
+            <PlacesSection />
           </>
         ) : (
           <EmptyHome />

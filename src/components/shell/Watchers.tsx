@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CountdownWatcher } from '../countdown/CountdownWatcher';
+import { ProximityWatcher } from '../proximity/ProximityWatcher';
 import { DueReminderWatcher } from '../reminder/DueReminderWatcher';
 import { StorageWatcher } from './StorageWatcher';
 
@@ -10,6 +11,7 @@ export function Watchers(): ReactElement {
       <StorageWatcher />
       <CountdownWatcher />
       <DueReminderWatcher />
+      <ProximityWatcher />
     </>
   );
 }
