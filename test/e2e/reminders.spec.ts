@@ -43,6 +43,17 @@ test('a swipe to the left deletes a reminder, and Undo restores it', async ({ pa
   await expect(getHeading(page, 'Today · 1')).toBeVisible();
 });
 
+test('a short swipe changes nothing, and leaves the row pressable', async ({ page }) => {
+  await openWithReminders(page, '/reminders', [buildReminder()]);
+
+  await swipeRow(page, /Gas bill/, 30);
+  await page.clock.runFor(2000);
+  await expect(getHeading(page, 'Today · 1')).toBeVisible();
+  await press(page, /Gas bill/);
+
+  await expect(getHeading(page, 'Gas bill')).toBeVisible();
+});
+
 test('a reminder added from the list appears under Today', async ({ page }) => {
   await openWithReminders(page, '/reminders', []);
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { AccessibilityProps } from 'react-native';
+import type { PressableProps } from 'react-native';
 import { isOccurrenceDone, type Occurrence } from '../../domain/reminder/occurrence';
 import { openOccurrence } from '../../hooks/useOccurrenceActions';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -10,8 +10,8 @@ import { DoneCheckbox } from './DoneCheckbox';
 import { useOccurrenceText } from './useOccurrenceText';
 
 interface OccurrenceRowProps extends Pick<
-  AccessibilityProps,
-  'accessibilityActions' | 'onAccessibilityAction'
+  PressableProps,
+  'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   occurrence: Occurrence;
   /** A date or time column, which replaces the checkbox. */
@@ -20,12 +20,12 @@ interface OccurrenceRowProps extends Pick<
   omits?: 'day' | 'dayAndTime';
 }
 
-/** Opens the occurrence's detail when it is pressed. */
+/** By default, a press opens the occurrence's detail. */
 export function OccurrenceRow({
   occurrence,
   leading,
   omits,
-  ...accessibilityProps
+  ...pressableProps
 }: OccurrenceRowProps): ReactElement {
   const t = useTranslation();
   const { overdue, day, isToday, time, repeat } = useOccurrenceText(occurrence);
@@ -47,7 +47,7 @@ export function OccurrenceRow({
       trailing={<RecordThumbnail tone={category} photoUri={photoUri} />}
       aria-label={joinDetails(title, isDone ? t('reminder.groups.done') : overdue, day, time, detail)}
       onPress={() => openOccurrence(occurrence)}
-      {...accessibilityProps}
+      {...pressableProps}
     />
   );
 }

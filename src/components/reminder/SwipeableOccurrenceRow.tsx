@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { isOccurrenceDone, type Occurrence } from '../../domain/reminder/occurrence';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
-import { useSetOccurrenceDone } from '../../hooks/useOccurrenceActions';
+import { openOccurrence, useSetOccurrenceDone } from '../../hooks/useOccurrenceActions';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/spacing';
@@ -41,6 +41,8 @@ export function SwipeableOccurrenceRow({ occurrence }: { occurrence: Occurrence 
   const styles = useStyles();
   const setDone = useSetOccurrenceDone();
   const deleteRecord = useDeleteRecord();
+  // A drag with a mouse ends in a click on the row, which must not open the detail.
+  const isSwiping = useRef(false);
   const { id, repeat } = occurrence.reminder;
   const isDone = isOccurrenceDone(occurrence);
 
@@ -67,10 +69,13 @@ export function SwipeableOccurrenceRow({ occurrence }: { occurrence: Occurrence 
       onSwipeableOpen={(direction) =>
         (direction === SwipeDirection.RIGHT ? toggleAction : deleteAction).run()
       }
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
       childrenContainerStyle={styles.row}
     >
       <OccurrenceRow
         occurrence={occurrence}
+        onPress={() => !isSwiping.current && openOccurrence(occurrence)}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(({ name }) => name === nativeEvent.actionName)?.run()

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 import { listTodayOccurrences } from '../../domain/reminder/groups';
 import { getOccurrenceKey } from '../../domain/reminder/occurrence';
 import { useNow } from '../../hooks/useClock';
@@ -32,7 +32,11 @@ export function TodoSection(): ReactElement | null {
     >
       <RowGroup>
         {occurrences.slice(0, MAX_ROW_COUNT).map((occurrence) => (
-          <Animated.View key={getOccurrenceKey(occurrence)} entering={FadeIn.duration(MOTION_DURATION_MS)}>
+          <Animated.View
+            key={getOccurrenceKey(occurrence)}
+            entering={FadeIn.duration(MOTION_DURATION_MS)}
+            layout={LinearTransition.duration(MOTION_DURATION_MS)}
+          >
             <OccurrenceRow occurrence={occurrence} />
           </Animated.View>
         ))}

@@ -8,7 +8,6 @@ import { joinDetails } from '../../utils/joinDetails';
 
 // Each banner takes a press to clear, so more than this many at one time become a summary.
 const MAX_SEPARATE_BANNER_COUNT = 3;
-const MAX_SUMMARY_TITLE_COUNT = 3;
 
 export interface DueBanner extends Banner {
   occurrences: Occurrence[];
@@ -45,17 +44,14 @@ export function useDueBanners(): (alert: DueAlert) => DueBanner[] {
 
   function buildSummaryBanner({ occurrences, wasAway }: DueAlert): DueBanner {
     const count = occurrences.length;
-    const titles = occurrences.slice(0, MAX_SUMMARY_TITLE_COUNT).map(({ reminder }) => reminder.title);
+    const title = occurrences[0]?.reminder.title ?? '';
     return {
       id: 'dueSummary',
       occurrences,
       icon: 'notifications',
       tone: 'countdown',
       title: t(wasAway ? 'reminder.due.summaryWhileAway' : 'reminder.due.summaryNow', { count }),
-      body: joinDetails(
-        ...titles,
-        count > titles.length && t('reminder.more', { count: count - titles.length }),
-      ),
+      body: t('reminder.due.summaryBody', { title, otherCount: count - 1 }),
       actions: [{ label: t('common.seeAll'), onPress: openReminderList }],
     };
   }

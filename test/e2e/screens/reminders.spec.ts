@@ -72,6 +72,8 @@ test('the reminder sections and banners on Home', async ({ page }) => {
 
 test('the summary of what came due while the app was closed', async ({ page }) => {
   const settings = { dueCheckedAt: '2027-03-08T12:00:00.000Z' };
-  await openApp(page, { now: new Date('2027-03-14T10:00:00Z'), records: { reminders: REMINDERS }, settings });
+  await openApp(page, { now: new Date('2027-03-15T10:00:00Z'), records: { reminders: REMINDERS }, settings });
   await captureScreen(page, 'reminder-due-summary');
+  await press(page, 'Dismiss');
+  await captureScreen(page, 'home-reminders-overflow');
 });

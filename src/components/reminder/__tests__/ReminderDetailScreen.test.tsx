@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildReminder } from '../../../../test/buildReminder';
+import { createFakePhotoFiles } from '../../../../test/fakes/createFakePhotoFiles';
 import { press, renderApp, typeText } from '../../../../test/renderApp';
 
 function renderDetail(overrides, query = '') {
@@ -31,6 +32,15 @@ it('shows every field', async () => {
     'With food',
   ];
   for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('shows the source photo', async () => {
+  const reminder = buildReminder({ photoUri: 'photos/bill.jpg' });
+  const services = { photoFiles: createFakePhotoFiles([reminder.photoUri]) };
+
+  await renderApp({ url: `/reminders/${reminder.id}`, records: { reminders: [reminder] }, services });
+
+  expect(screen.getByRole('button', { name: 'View the source photo' })).toBeOnTheScreen();
 });
 
 it('says that the source photo is missing when its file is gone', async () => {
