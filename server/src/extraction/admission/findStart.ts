@@ -10,7 +10,7 @@ import { getHorizontalOverlap, isSameRow } from '../text/layout';
 import { DATE_LABELS, TIME_LABELS } from './keywords';
 
 /** When a journey, event or appointment starts. */
-export interface Start {
+interface Start {
   date: string;
   time?: string;
   /** The boarding or doors time. */

@@ -4,7 +4,7 @@ import { maskSpans } from '../dates/matchFormats';
 import { assignLabels, filterByRole } from '../text/assignLabels';
 import { AMOUNT_LABELS } from './keywords';
 
-export interface Amount {
+interface Amount {
   /** As printed, with the currency sign when it is legible: "$1,204.75". */
   text: string;
   value: number;

@@ -7,7 +7,7 @@ import { filterByRole, isLabelDistant } from '../text/assignLabels';
 import { getPageText, joinPhrases } from '../text/layout';
 import { DATE_LABELS } from './keywords';
 
-export interface DueDate {
+interface DueDate {
   date: string;
   source: 'label' | 'terms' | 'unlabelled';
   isUncertain: boolean;

@@ -1,6 +1,6 @@
 import { foldCharacter } from './foldCharacter';
 
-export interface KeywordMatch {
+interface KeywordMatch {
   /** The entry of the keyword list that matched. */
   keyword: string;
   start: number;
