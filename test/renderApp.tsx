@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { seedStorage } from '../dev/seedStorage';
 import { AppProviders } from '../src/components/shell/AppProviders';
 import { useStores } from '../src/hooks/useStores';
@@ -17,7 +18,8 @@ export async function advanceTime(durationMs) {
 
 /** Presses the control whose accessible name matches, then lets animations and navigation finish. */
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+  fireEvent.press(screen.getByRole(platformRole, { name }));
   await advanceTime(SETTLE_MS);
 }
 

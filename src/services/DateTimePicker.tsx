@@ -20,7 +20,8 @@ function InlinePicker({ mode, label, value, languageTag, onChange }: DateTimePic
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
       value={value}
-      locale={languageTag}
+      // A locale would override the device's choice of a 12-hour or 24-hour clock.
+      locale={mode === 'date' ? languageTag : undefined}
       themeVariant={scheme}
       accentColor={colors.accent}
       accessibilityLabel={label}

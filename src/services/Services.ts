@@ -36,5 +36,7 @@ export interface Services {
   keepScreenAwake(): () => void;
   copyText(text: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Starts the app's JavaScript again, as a cold start does. */
+  reloadApp(): Promise<void>;
   createId(): string;
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { Appearance, Linking } from 'react-native';
@@ -41,6 +42,7 @@ export function createDeviceServices(backendUrl: string): Services {
       await setStringAsync(text);
     },
     openSystemSettings: () => Linking.openSettings(),
+    reloadApp: () => reloadAppAsync(),
     createId: randomUUID,
   };
 }

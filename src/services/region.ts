@@ -5,6 +5,7 @@ export interface Region {
   /** 0 for Sunday to 6 for Saturday. */
   firstWeekdayIndex: number;
   uses24HourClock: boolean;
+  timeZone: string | null;
 }
 
 // expo-localization numbers weekdays from 1 for Sunday.
@@ -12,10 +13,11 @@ const MONDAY = 2;
 
 export function getRegion(): Region {
   const [{ languageTag }] = getLocales();
-  const [{ firstWeekday, uses24hourClock }] = getCalendars();
+  const [{ firstWeekday, uses24hourClock, timeZone }] = getCalendars();
   return {
     languageTag,
     firstWeekdayIndex: (firstWeekday ?? MONDAY) - 1,
     uses24HourClock: uses24hourClock ?? true,
+    timeZone,
   };
 }

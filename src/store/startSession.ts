@@ -1,5 +1,10 @@
 import type { Stores } from './createStores';
 
+/** Hermes caches the UTC offset until it restarts, so after a flight every wall-clock time would be wrong. */
+async function reloadForNewTimeZone({ persistence, services }: Stores): Promise<void> {
+  if (await persistence.getState().flush()) await services.reloadApp();
+}
+
 /** Loads the records and follows the device, until the returned function is called. */
 export function startSession(stores: Stores): () => void {
   const { services, device, persistence, location } = stores;
@@ -8,7 +13,8 @@ export function startSession(stores: Stores): () => void {
   services.photoFiles.sweepCache();
 
   const stopDeviceWatch = device.getState().watch();
-  const stopForegroundWatch = device.subscribe(({ isForeground }, previous) => {
+  const stopForegroundWatch = device.subscribe(({ isForeground, region }, previous) => {
+    if (region.timeZone !== previous.region.timeZone) void reloadForNewTimeZone(stores);
     if (isForeground === previous.isForeground) return;
     // The user can change the permission while away, and the system can end a background app unannounced.
     if (isForeground) void location.getState().refreshAccess();

@@ -54,6 +54,7 @@ export function createFakeServices(overrides = {}) {
     keepScreenAwake: jest.fn(() => jest.fn()),
     copyText: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(),
+    reloadApp: jest.fn(),
     createId: () => `id-${++idCount}`,
     ...overrides,
   };

@@ -26,7 +26,7 @@ export function Viewfinder({ onUnavailable }: { onUnavailable(): void }): ReactE
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { showToast } = useOverlay();
-  const { openLibrary } = useCapture();
+  const { openLibrary, runIfUploadAllowed } = useCapture();
   const camera = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -37,11 +37,13 @@ export function Viewfinder({ onUnavailable }: { onUnavailable(): void }): ReactE
     stores.services.feedback.playHaptic('tap');
     try {
       const { uri } = await camera.current.takePictureAsync();
+      // The user closed the camera while it was taking the photo.
+      if (!camera.current) return;
       router.replace(
         `/analysis/${startAnalysis(stores, { photoUri: uri, photoSource: 'camera' }, languageTag)}`,
       );
     } catch {
-      showToast({ message: t('capture.camera.shotFailed') });
+      if (camera.current) showToast({ message: t('capture.camera.shotFailed') });
       setIsReady(true);
     }
   }
@@ -75,7 +77,7 @@ export function Viewfinder({ onUnavailable }: { onUnavailable(): void }): ReactE
         <Touchable
           aria-label={t('capture.camera.shutter')}
           disabled={!isReady}
-          onPress={takePhoto}
+          onPress={() => runIfUploadAllowed(takePhoto)}
           style={styles.shutter}
         >
           <View style={styles.shutterCore} />

@@ -8,6 +8,8 @@ import { getSettings, updateSettings } from '../../store/settings';
 import { useConfirmSheet } from '../ui/useConfirmSheet';
 
 interface Capture {
+  /** Runs `action` when the device is online and the user has seen what happens to a photo. */
+  runIfUploadAllowed(action: () => void): void;
   openCamera(): void;
   /** `navigation` is "replace" when the analysis takes the current screen's position in the stack. */
   openLibrary(navigation?: 'push' | 'replace'): void;
@@ -50,10 +52,12 @@ export function useCapture(): Capture {
     }
   }
 
+  const runIfUploadAllowed = (action: () => void): void => runIfOnline(() => runAfterPhotoNotice(action));
+
   return {
-    openCamera: () => runIfOnline(() => runAfterPhotoNotice(() => router.push('/camera'))),
-    openLibrary: (navigation = 'push') =>
-      runIfOnline(() => runAfterPhotoNotice(() => analyseLibraryPhoto(navigation))),
+    runIfUploadAllowed,
+    openCamera: () => runIfUploadAllowed(() => router.push('/camera')),
+    openLibrary: (navigation = 'push') => runIfUploadAllowed(() => analyseLibraryPhoto(navigation)),
     openVoice: () => runIfOnline(() => router.push('/voice')),
     openManual: () => openNewForm({ kind: 'countdown' }),
   };

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { getEndInstant } from '../../domain/countdown/timer';
 import type { Countdown } from '../../domain/records';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNow, useToday } from '../../hooks/useClock';
 import { useCountdownActions } from '../../hooks/useCountdownActions';
 import { useTypeIdentity } from '../../hooks/useCountdownTypes';
@@ -61,7 +60,6 @@ export function TimeUpSheet(): ReactElement {
   const { restart } = useCountdownActions();
   const countdownIds = useStore(useStores().timeUp, (state) => state.countdownIds);
   const countdowns = useRecords('countdowns').filter(({ id }) => countdownIds.includes(id));
-  useAnnouncement(`${t('countdown.timeUp.title')}: ${countdowns.map(({ label }) => label).join(', ')}`);
 
   function restartListed(countdown: Countdown): void {
     if (restart(countdown) && countdowns.length === 1) closeSheet();

@@ -7,8 +7,9 @@ import { useFormatter, useLanguageTag } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
 import { ValueField, type FieldStatus } from '../ui/FieldRow';
 
-// A time is picked on a date without a daylight-saving change, and a date at an hour that always exists.
-const TIME_PICKER_DATE = '2000-01-15';
+// A time is picked on a day without a daylight-saving change, and a date at an hour that always exists.
+// The day is in this year, because Hermes and the native picker disagree about a zone's past offsets.
+const TIME_PICKER_MONTH_AND_DAY = '01-15';
 const DATE_PICKER_TIME = '12:00';
 
 interface DateTimeFieldProps extends FieldStatus {
@@ -45,7 +46,11 @@ export function DateTimeField({ mode, label, value, onChange, ...field }: DateTi
           <DateTimePicker
             mode={mode}
             label={label}
-            value={isDate ? toInstant(value, DATE_PICKER_TIME) : toInstant(TIME_PICKER_DATE, value)}
+            value={
+              isDate
+                ? toInstant(value, DATE_PICKER_TIME)
+                : toInstant(`${today.slice(0, 4)}-${TIME_PICKER_MONTH_AND_DAY}`, value)
+            }
             languageTag={languageTag}
             uses24HourClock={uses24HourClock}
             onChange={(instant) => onChange(isDate ? toLocalDate(instant) : toLocalTime(instant))}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { getBottomOffset, TAB_BAR_HEIGHT } from '../../constants/layout';
 import { useSetting } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -17,6 +17,9 @@ const TABS = [
   { routeName: 'profile', labelKey: 'common.tabs.profile', icon: 'person' },
 ] as const;
 
+// iOS has no trait for a tab, so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 const CAPTURE_SLOT_INDEXES = { left: 0, centre: 2, right: 3 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -31,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     return (
       <Touchable
         key={routeName}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         aria-label={t(labelKey)}
         onPress={() => navigation.navigate(routeName)}
@@ -49,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View role="tablist" style={[styles.bar, { bottom: getBottomOffset(insets.bottom) }]}>
       {tabs.slice(0, captureSlotIndex)}
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={false}
         aria-label={t('common.tabs.capture')}
         onPress={showCaptureSheet}

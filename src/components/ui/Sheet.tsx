@@ -1,13 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getBottomOffset } from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../hooks/useTranslation';
 import { MOTION_DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING } from '../../theme/spacing';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { Touchable } from './Touchable';
+
+const CLOSING_DRAG_DISTANCE = 60;
 
 interface SheetProps {
   label: string;
@@ -24,6 +33,18 @@ export function Sheet({ label, isVisible, onRequestClose, onHidden, children }: 
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  useAnnouncement(label);
+
+  // Only the handle drags. The modal's own swipe would claim the touches that scroll the content.
+  const dragOffset = useSharedValue(0);
+  const dragPosition = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onChange(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > CLOSING_DRAG_DISTANCE) onRequestClose();
+      else dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+    });
 
   return (
     <Modal
@@ -40,30 +61,32 @@ export function Sheet({ label, isVisible, onRequestClose, onHidden, children }: 
       animationOutTiming={MOTION_DURATION_MS}
       backdropTransitionInTiming={MOTION_DURATION_MS}
       backdropTransitionOutTiming={MOTION_DURATION_MS}
-      swipeDirection="down"
-      propagateSwipe
-      onSwipeComplete={onRequestClose}
+
       onBackdropPress={onRequestClose}
       onBackButtonPress={onRequestClose}
       onModalHide={onHidden}
       style={styles.container}
     >
-      <View
+      <Animated.View
         role="dialog"
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
-        style={[styles.sheet, { maxHeight: height - insets.top - SPACING.xxl }]}
+        style={[styles.sheet, { maxHeight: height - insets.top - SPACING.xxl }, dragPosition]}
       >
-        <Touchable aria-label={t('common.close')} onPress={onRequestClose} style={styles.handleArea}>
-          <View style={styles.handle} />
-        </Touchable>
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>
+            <Touchable aria-label={t('common.close')} onPress={onRequestClose} style={styles.handleArea}>
+              <View style={styles.handle} />
+            </Touchable>
+          </View>
+        </GestureDetector>
         <ScrollView
           bounces={false}
           contentContainerStyle={[styles.content, { paddingBottom: getBottomOffset(insets.bottom) }]}
         >
           {children}
         </ScrollView>
-      </View>
+      </Animated.View>
     </Modal>
   );
 }

@@ -8,14 +8,13 @@ import {
 import { z } from 'zod';
 import { listUnitAlternatives } from '../countdown/listUnitAlternatives';
 import { GENERAL_TYPE_ID } from '../countdown/types';
-import { toLocalDate, toLocalTime } from '../localDate';
+import { toLocalDate } from '../localDate';
 import { toLocationChoice } from '../location';
 import type { ItemCollection } from '../recordRef';
 import type { RecordOf } from '../records';
 import type { Draft, DraftKind, DraftValues } from './Draft';
 
 const DEFAULT_DURATION_SEC = 5 * 60;
-const MS_PER_HOUR = 3_600_000;
 
 // The wire contract and the records name a draft's title differently for each kind.
 const TITLE_ALIASES = ['label', 'name', 'pointName'];
@@ -57,8 +56,10 @@ export interface DraftSource {
   uncertainFields?: string[];
 }
 
-function getNextFullHour(now: Date): string {
-  return `${toLocalTime(new Date(now.getTime() + MS_PER_HOUR)).slice(0, 2)}:00`;
+/** The next full hour, or the last minute of the day when that hour is tomorrow. */
+function getDefaultTime(now: Date): string {
+  const nextHour = now.getHours() + 1;
+  return nextHour < 24 ? `${String(nextHour).padStart(2, '0')}:00` : '23:59';
 }
 
 function buildValues({ kind, fields }: DraftSource, now: Date): DraftValues {
@@ -71,7 +72,7 @@ function buildValues({ kind, fields }: DraftSource, now: Date): DraftValues {
     isAlreadyRunning: known.isAlreadyRunning ?? false,
     allDay: known.time === undefined,
     date: known.date ?? toLocalDate(now),
-    time: known.time ?? getNextFullHour(now),
+    time: known.time ?? getDefaultTime(now),
     category: known.category ?? 'general',
     repeat: known.repeat ?? 'none',
     repeatUntil: known.repeatUntil,

@@ -17,7 +17,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
-  getCalendars: () => [{ firstWeekday: 1, uses24hourClock: false }],
+  getCalendars: () => [{ firstWeekday: 1, uses24hourClock: false, timeZone: 'America/New_York' }],
 }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(),
@@ -51,6 +51,7 @@ it('reads a week that starts on Sunday and a 12-hour clock', () => {
     languageTag: 'en-US',
     firstWeekdayIndex: 0,
     uses24HourClock: false,
+    timeZone: 'America/New_York',
   });
 });
 

@@ -85,6 +85,15 @@ describe('the camera', () => {
     );
   });
 
+  it('shows the photo notice before uploading when a link opened it', async () => {
+    const { services } = await renderApp({ url: '/camera', settings: { hasSeenPhotoNotice: false } });
+
+    await press('Take a photo');
+
+    expect(screen.getByText('How your photo is read')).toBeOnTheScreen();
+    expect(services.recognizer.recognize).not.toHaveBeenCalled();
+  });
+
   it('turns the torch on', async () => {
     await renderApp();
     await openCamera();

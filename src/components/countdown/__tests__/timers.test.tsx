@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCountdown, buildCountdownType } from '../../../../test/buildRecords';
 import { advanceTime, press, renderApp } from '../../../../test/renderApp';
 import * as formatting from '../../../utils/joinDetails';
@@ -205,4 +205,14 @@ it('starts a habit in one tap with the duration last used, and counts the use', 
 
   expect(screen.getByText('04:00')).toBeOnTheScreen();
   expect(app.getRecords('countdownTypes')[0].useCount).toBe(3);
+});
+
+it('starts one timer on a double tap of a habit', async () => {
+  const app = await renderApp({ records: { countdownTypes: [teaHabit] } });
+  const habitChip = screen.getByRole('button', { name: /^Start Tea/ });
+
+  fireEvent.press(habitChip);
+  fireEvent.press(habitChip);
+
+  expect(app.getRecords('countdowns')).toHaveLength(1);
 });
