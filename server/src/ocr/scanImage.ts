@@ -19,7 +19,7 @@ export const PIXEL_COUNTS = {
   coarse: 160_000,
   standard: 500_000,
   /** Finds small print. It sets the peak memory of an OCR process. */
-  fine: 1_000_000,
+  fine: 800_000,
 };
 
 const PHONE_SCREEN_ASPECT_RATIO = 2.2;

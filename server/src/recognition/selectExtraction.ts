@@ -1,3 +1,4 @@
+import { ApiError } from '../ApiError';
 import type { Extraction } from '../extraction/extractItems';
 import type { TextPage } from '../ocr/TextLine';
 
@@ -25,10 +26,16 @@ export async function selectExtraction(
   extract: (page: TextPage) => Extraction,
 ): Promise<Extraction> {
   let best: Extraction | undefined;
-  for await (const page of pages) {
-    const candidate = extract(page);
-    if (!best || isBetter(candidate, best)) best = candidate;
-    if (isSettled(best)) break;
+  try {
+    for await (const page of pages) {
+      const candidate = extract(page);
+      if (!best || isBetter(candidate, best)) best = candidate;
+      if (isSettled(best)) break;
+    }
+  } catch (error) {
+    // An item from an earlier pass is worth more to the user than a timeout.
+    const isTimeout = error instanceof ApiError && error.code === 'busy';
+    if (!isTimeout || !best?.score) throw error;
   }
   if (!best) throw new RangeError('pages must not be empty');
   return best;

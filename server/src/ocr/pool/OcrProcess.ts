@@ -17,6 +17,8 @@ export class OcrProcess {
     this.child = fork(entryUrl, args, {
       execArgv: ['--import', import.meta.resolve('tsx')],
       serialization: 'advanced',
+      // glibc's default of one heap per thread retains the memory that the image decoders free.
+      env: { ...process.env, MALLOC_ARENA_MAX: '2' },
     });
     this.child.on('message', (response: TaskResponse) => this.onResponse?.(response));
     this.child.on('error', () => this.kill());

@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { ApiError } from '../../ApiError';
 import { selectExtraction } from '../selectExtraction';
 
 const buildExtraction = (score, uncertainFields) => ({ score, response: { uncertainFields } });
 
 /** Offers one page per extraction; returns the selected index and the number of pages requested. */
-async function selectFrom(extractions) {
+async function selectFrom(extractions, finalError) {
   let pageCount = 0;
   async function* readPages() {
     while (pageCount < extractions.length) yield pageCount++;
+    if (finalError) throw finalError;
   }
   const selected = await selectExtraction(readPages(), (index) => extractions[index]);
   return { index: extractions.indexOf(selected), pageCount };
@@ -40,4 +42,12 @@ it('keeps an earlier result that later pages do not improve', async () => {
     index: 0,
     pageCount: 3,
   });
+});
+
+it('returns an unsettled item when a later pass times out', async () => {
+  assert.equal((await selectFrom([buildExtraction(0.3)], new ApiError('busy', 'timeout'))).index, 0);
+});
+
+it('rejects when a later pass times out and no item was found', async () => {
+  await assert.rejects(selectFrom([buildExtraction(0)], new ApiError('busy', 'timeout')), { code: 'busy' });
 });
