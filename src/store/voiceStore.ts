@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseUtterance } from '../domain/utterance/parseUtterance';
+import { formatTranscript } from '../domain/voice/formatTranscript';
 import type { Stores } from './createStores';
 import { addDraft } from './drafts';
 import { startDictation, type Dictation, type DictationFailure } from './startDictation';
@@ -27,11 +28,6 @@ export interface VoiceState {
   /** Discards the recording and the text. */
   reset(): void;
   submitText(text: string): void;
-}
-
-/** The engine's text is all lower case. */
-function formatTranscript(transcript: string): string {
-  return transcript.trim().replace(/^[a-z]|\bi\b/g, (letter) => letter.toUpperCase());
 }
 
 /** The state of one visit to the voice screen. `locale` decides the order of a numeric date. */

@@ -1,16 +1,15 @@
 import { expect, test as base } from '@playwright/test';
-import { SAMPLE_RATE_HZ } from '@snapdue/common/transcription';
-import { rmSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import wavefile from 'wavefile';
-import { synthesizePcm } from '../../bench/speechAudio';
+import { WaveFile } from 'wavefile';
 import { openApp, press } from './app';
 import { holdMicrophone } from './holdToTalk';
 
 // Chromium reads this file each time a page opens the microphone.
 const SPEECH_PATH = path.join(tmpdir(), `snapdue-speech-${process.pid}.wav`);
-const LEADING_SILENCE = Buffer.alloc(SAMPLE_RATE_HZ);
+const LEADING_SILENCE_SEC = 0.5;
 
 const test = base.extend({
   launchOptions: [
@@ -23,16 +22,22 @@ const test = base.extend({
   ],
 });
 
-/** Holds the button while flite speaks `text`, and releases it once the live transcript shows `lastWords`. */
-async function speak(page, text, lastWords) {
-  const wav = new wavefile.WaveFile();
-  const pcm = Uint8Array.from(Buffer.concat([LEADING_SILENCE, synthesizePcm(text, 'slt')]));
-  wav.fromScratch(1, SAMPLE_RATE_HZ, '16', new Int16Array(pcm.buffer));
+function writeSpeechFile(text) {
+  execFileSync('flite', ['-voice', 'slt', '-t', text, '-o', SPEECH_PATH]);
+  const wav = new WaveFile(readFileSync(SPEECH_PATH));
+  const { sampleRate } = wav.fmt;
+  // Playback starts before the page has connected the stream.
+  const silence = new Int16Array(LEADING_SILENCE_SEC * sampleRate);
+  wav.fromScratch(1, sampleRate, '16', [...silence, ...wav.getSamples()]);
   writeFileSync(SPEECH_PATH, wav.toBuffer());
+}
 
+/** Holds the button while flite speaks `text`, and releases it once the screen shows `expectedLiveText`. */
+async function speak(page, text, expectedLiveText) {
+  writeSpeechFile(text);
   await holdMicrophone(page);
   await expect(page.getByText('Release when you’re done')).toBeVisible();
-  await expect(page.getByText(lastWords).filter({ visible: true })).toBeVisible();
+  await expect(page.getByText(expectedLiveText).filter({ visible: true })).toBeVisible();
   await page.mouse.up();
 }
 

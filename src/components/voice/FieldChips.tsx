@@ -18,11 +18,10 @@ export function FieldChips({ text }: { text: string }): ReactElement {
   const t = useTranslation();
   const { formatDay, formatTime, formatDuration } = useFormatter();
   const today = useToday();
-  const { durationSec, typeId, date, time, repeat, category } = readKnownFields(
-    text,
-    useNow(),
-    useLanguageTag(),
-  );
+  const { fields, uncertainFields } = readKnownFields(text, useNow(), useLanguageTag());
+  const { durationSec, typeId, date, time, category } = fields;
+  // "Every other week" must not show as "Weekly".
+  const repeat = uncertainFields?.includes('repeat') ? undefined : fields.repeat;
   const type = useCountdownTypes().find(({ id }) => id === typeId);
 
   return (
@@ -41,5 +40,5 @@ export function FieldChips({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  chip: { paddingHorizontal: SPACING.md },
+  chip: { minHeight: 40, paddingHorizontal: SPACING.md },
 });

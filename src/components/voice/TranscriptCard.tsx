@@ -24,7 +24,7 @@ export function TranscriptCard({ text, onCorrect }: TranscriptCardProps): ReactE
         </Text>
         <HighlightedText text={text} variant="section" numberOfLines={MAX_LINE_COUNT} />
       </View>
-      <IconButton variant="filled" icon="pencil" label={t('voice.correct')} onPress={onCorrect} />
+      <IconButton variant="filled" icon="create-outline" label={t('voice.correct')} onPress={onCorrect} />
     </Card>
   );
 }

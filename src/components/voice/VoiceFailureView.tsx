@@ -41,11 +41,9 @@ export function VoiceFailureView({ failure, text, onCorrect, onRetry }: VoiceFai
 
   // Always a reminder, because no other kind has a note to hold the text.
   function fillInManually(): void {
-    const fields = {
-      ...readKnownFields(text, new Date(), languageTag),
-      note: text.slice(0, MAX_NOTE_LENGTH),
-    };
-    openManualFallback({ kind: 'reminder', fields });
+    const { fields, uncertainFields } = readKnownFields(text, new Date(), languageTag);
+    const note = text.slice(0, MAX_NOTE_LENGTH);
+    openManualFallback({ kind: 'reminder', fields: { ...fields, note }, uncertainFields });
   }
 
   const manualAction = {

@@ -12,8 +12,8 @@ import { HighlightedText } from './HighlightedText';
 // The parser reads English only, so the examples are not translated.
 const EXAMPLES = [
   { tone: 'countdown', text: 'Tea, three minutes' },
-  { tone: 'bill', text: 'Pay the gas bill on Friday at six' },
-  { tone: 'medicine', text: 'Take my pills every day at eight' },
+  { tone: 'bill', text: 'Pay the gas bill on Friday' },
+  { tone: 'medicine', text: 'Take pills daily at 8 am' },
 ] as const;
 
 export function VoicePrompt(): ReactElement {

@@ -30,7 +30,7 @@ function createMockStream() {
     release: jest.fn(),
     addListener(eventName, listener) {
       stream[eventName] = listener;
-      return { remove: () => delete stream[eventName] };
+      return { remove: () => (stream[eventName] = undefined) };
     },
     rejectStart,
     resolveStart() {

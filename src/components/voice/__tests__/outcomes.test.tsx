@@ -4,7 +4,7 @@ import { createFakeMicrophone } from '../../../../test/fakes/createFakeMicrophon
 import { advanceTime, press, typeText } from '../../../../test/renderApp';
 import { hold, openVoice, speak } from './voiceActions';
 
-const BILL_TRANSCRIPT = 'Remind me to pay the gas bill on friday at six';
+const BILL_TRANSCRIPT = 'Remind me to pay the gas bill on Friday at six';
 
 describe('a complete request', () => {
   it('saves a reminder only after the review card', async () => {
@@ -90,6 +90,15 @@ describe('a failure', () => {
     await press('Fill in manually');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Remind me to pay');
+  });
+
+  it('flags a repeat that the manual form cannot hold', async () => {
+    await openVoice({ mode: 'dropping', transcript: 'bins out every other week' });
+    await hold();
+
+    await press('Fill in manually');
+
+    expect(screen.getByText('Check this')).toBeOnTheScreen();
   });
 
   it('keeps the partial text when no final text arrives within 10 seconds', async () => {

@@ -31,6 +31,14 @@ describe('while the button is held', () => {
     labels.forEach((label) => expect(screen.getByText(label)).toBeOnTheScreen());
   });
 
+  it('shows no repeat for one that a reminder cannot hold', async () => {
+    await openVoice({ transcript: 'bins out every other week' });
+
+    await hold();
+
+    expect(screen.queryByText('Weekly')).toBeNull();
+  });
+
   it('sends 16 kHz audio when the microphone delivers 48 kHz', async () => {
     const microphone = createFakeMicrophone({ sampleRateHz: 48_000 });
     const { transcriber } = await openVoice({ services: { microphone } });

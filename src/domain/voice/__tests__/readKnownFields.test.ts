@@ -11,9 +11,9 @@ it.each([
   ['a date that has no subject yet', 'remind me on friday', { date: '2027-03-12' }],
   ['a subject that has no date yet', 'remind me to call Sam', { title: 'Call Sam' }],
 ])('reads %s', (_, text, expected) => {
-  expect(readKnownFields(text, TEST_NOW, 'en-GB')).toMatchObject(expected);
+  expect(readKnownFields(text, TEST_NOW, 'en-GB').fields).toMatchObject(expected);
 });
 
 it.each(['', 'what is the weather tomorrow'])('reads nothing from "%s"', (text) => {
-  expect(readKnownFields(text, TEST_NOW, 'en-GB')).toEqual({});
+  expect(readKnownFields(text, TEST_NOW, 'en-GB').fields).toEqual({});
 });
