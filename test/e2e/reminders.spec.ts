@@ -97,7 +97,7 @@ test('what came due while the app was closed gives one summary', async ({ page }
   });
 
   await expect(page.getByText('2 reminders came due while you were away')).toBeVisible();
-  await press(page, 'See all');
+  await press(page, 'Show reminders');
 
   await expect(getHeading(page, 'Today · 2')).toBeVisible();
 });

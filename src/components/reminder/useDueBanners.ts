@@ -52,7 +52,7 @@ export function useDueBanners(): (alert: DueAlert) => DueBanner[] {
       tone: 'countdown',
       title: t(wasAway ? 'reminder.due.summaryWhileAway' : 'reminder.due.summaryNow', { count }),
       body: t('reminder.due.summaryBody', { title, otherCount: count - 1 }),
-      actions: [{ label: t('common.seeAll'), onPress: openReminderList }],
+      actions: [{ label: t('reminder.due.showList'), onPress: openReminderList }],
     };
   }
 

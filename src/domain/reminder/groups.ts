@@ -13,7 +13,7 @@ import { isOccurrenceDate } from './recurrence';
 
 const UPCOMING_DAY_COUNT = 7;
 
-export interface ReminderGroups {
+interface ReminderGroups {
   today: Occurrence[];
   upcoming: Occurrence[];
   done: Occurrence[];

@@ -4,7 +4,7 @@ import type { Reminder } from '../records';
 // Occurrences are numbered from 0, and index and date convert to each other by arithmetic. No function
 // iterates from the start of a series, so the cost of each is independent of the series' age.
 
-export type Recurrence = Pick<Reminder, 'date' | 'repeat' | 'repeatUntil'>;
+type Recurrence = Pick<Reminder, 'date' | 'repeat' | 'repeatUntil'>;
 
 const DAYS_PER_WEEK = 7;
 

@@ -99,7 +99,7 @@ describe('after an absence', () => {
     await app.relaunch({ afterMs: 72 * HOUR_MS });
     expect(screen.getByText('2 reminders came due while you were away')).toBeOnTheScreen();
 
-    await press(/^See all$/);
+    await press('Show reminders');
 
     expect(screen).toHavePathname('/reminders');
   });

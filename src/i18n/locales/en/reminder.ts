@@ -24,6 +24,7 @@ export const reminder = {
     now: 'Due now',
     today: 'Due today',
     whileAway: 'Came due while you were away',
+    showList: 'Show reminders',
     summaryBody: '%{title} and %{otherCount} more',
     summaryNow: { one: '1 reminder is due', other: '%{count} reminders are due' },
     summaryWhileAway: {

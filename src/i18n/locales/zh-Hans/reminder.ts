@@ -24,6 +24,7 @@ export const reminder = {
     now: '时间到了',
     today: '今天到期',
     whileAway: '在你离开期间到期',
+    showList: '查看提醒',
     summaryBody: '%{title}，另有%{otherCount}项',
     summaryNow: { one: '1条提醒已到期', other: '%{count}条提醒已到期' },
     summaryWhileAway: { one: '你离开期间有1条提醒到期', other: '你离开期间有%{count}条提醒到期' },
