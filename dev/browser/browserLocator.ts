@@ -28,7 +28,7 @@ export const browserLocator: Locator = {
   // A browser has no location switch, and never reports `servicesOff`.
   enableServices: async () => undefined,
   async watchFixes(onFix, onError) {
-    // Without maximumAge, a second watch gets nothing until the position changes.
+    // With maximumAge, a watch that joins a running one starts from the latest position.
     const watchId = navigator.geolocation.watchPosition((position) => onFix(toFix(position)), onError, {
       maximumAge: Infinity,
     });

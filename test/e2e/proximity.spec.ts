@@ -11,6 +11,8 @@ const FIX_DELIVERY_MS = 500;
 async function moveTo(page: Page, position) {
   await page.waitForTimeout(FIX_DELIVERY_MS);
   await page.clock.fastForward(CHECK_INTERVAL_MS);
+  // The check of a deferred update starts one more window.
+  await page.clock.fastForward(CHECK_INTERVAL_MS);
   await setPosition(page, position);
   await page.waitForTimeout(FIX_DELIVERY_MS);
 }

@@ -103,11 +103,6 @@ export function LocationPicker({
       />
       {(message || suggestion) && (
         <View style={styles.footer}>
-          {message && (
-            <Text variant="caption" color="textMuted">
-              {message}
-            </Text>
-          )}
           {suggestion && (
             <Button
               variant="secondary"
@@ -115,6 +110,11 @@ export function LocationPicker({
               label={t('location.useSaved', { name: suggestion.name })}
               onPress={() => selectSaved(suggestion)}
             />
+          )}
+          {message && (
+            <Text variant="caption" color="textMuted">
+              {message}
+            </Text>
           )}
           {obstacle && (
             <Button

@@ -44,6 +44,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.background,
   },
-  code: { flex: 1, minWidth: 0, fontSize: 24, lineHeight: 32, letterSpacing: 0 },
+  code: { flex: 1, minWidth: 0, fontSize: 24, lineHeight: 32, letterSpacing: 0.5 },
   large: { fontSize: 36, lineHeight: 46 },
 }));

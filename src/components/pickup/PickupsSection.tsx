@@ -64,5 +64,5 @@ export function PickupsSection(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  code: { maxWidth: '45%', fontVariant: ['tabular-nums'] },
+  code: { maxWidth: '45%', letterSpacing: 0.5, fontVariant: ['tabular-nums'] },
 });

@@ -23,7 +23,7 @@ function PlaceNote({
   icon,
   text,
 }: {
-  icon: 'sparkles-outline' | 'location-outline';
+  icon: 'checkmark-circle-outline' | 'location-outline';
   text: string;
 }): ReactElement {
   return (
@@ -57,7 +57,7 @@ const PlaceCard = memo(function PlaceCard({ place }: { place: Place }): ReactEle
           />
         }
       />
-      {features ? <PlaceNote icon="sparkles-outline" text={features} /> : null}
+      {features ? <PlaceNote icon="checkmark-circle-outline" text={features} /> : null}
       {!hasCoordinates(place) && <PlaceNote icon="location-outline" text={t('place.noLocation')} />}
     </Card>
   );

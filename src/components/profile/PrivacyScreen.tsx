@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
+import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ScrollScreen } from '../ui/Screen';
@@ -28,6 +30,7 @@ const SECTIONS = [
 
 export function PrivacyScreen(): ReactElement {
   const t = useTranslation();
+  const services = useServices();
   return (
     <ScrollScreen title={t('profile.privacy.title')}>
       <Text variant="heading" style={styles.headline}>
@@ -50,6 +53,12 @@ export function PrivacyScreen(): ReactElement {
           </RowGroup>
         </Section>
       ))}
+      <Button
+        variant="secondary"
+        icon="settings-outline"
+        label={t('profile.privacy.permissions')}
+        onPress={() => void services.openSystemSettings()}
+      />
     </ScrollScreen>
   );
 }

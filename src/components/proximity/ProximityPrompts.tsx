@@ -44,6 +44,7 @@ function PickupCodeRow({ pickup }: { pickup: Pickup }): ReactElement {
           label={t('pickup.collect')}
           spokenLabel={t('pickup.collectCode', { code })}
           onPress={() => setStatus(pickup, 'collected')}
+          style={styles.collectButton}
         />
       </View>
     </View>
@@ -125,8 +126,9 @@ const styles = StyleSheet.create({
     borderLeftWidth: 2,
   },
   body: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  // The buttons wrap below a code that needs the whole line.
+  // The buttons wrap below a code that needs the whole line, and only then grow to fill their own.
   codeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  code: { maxWidth: '100%' },
-  actions: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
+  code: { flexGrow: 1000, maxWidth: '100%', letterSpacing: 0 },
+  actions: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  collectButton: { flexGrow: 1 },
 });

@@ -71,11 +71,12 @@ export function checkProximity(input: ProximityInput): ProximityResult {
 
   const pendingPickups = input.pickups.filter(({ status }) => status === 'pending');
   const promptedPlaces = input.places.filter(shouldPrompt);
+  const lastPromptAt = now.toISOString();
   return {
     promptedIds: [...pendingPickups.filter(shouldPrompt), ...promptedPlaces].map(({ id }) => id),
     changedPlaces: promptedPlaces
       .filter(({ id }) => !activeIds.has(id))
-      .map((place) => ({ ...place, lastPromptAt: now.toISOString() })),
+      .map((place) => ({ ...place, lastPromptAt })),
     changedPickups: pendingPickups
       .filter((pickup) => pickup.lastPromptAt && getZone(pickup, fix) === 'outside')
       .map((pickup) => ({ ...pickup, lastPromptAt: undefined })),

@@ -8,7 +8,7 @@ export const location = {
   },
   choiceHints: {
     current: 'Best when you are at the spot',
-    none: 'No prompt when you pass by',
+    none: 'No nearby prompts',
     place: 'Saved place',
     pickup: 'Earlier pickup point',
     sameName: 'Same name',

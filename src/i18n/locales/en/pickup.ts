@@ -19,7 +19,7 @@ export const pickup = {
   empty: {
     pending: {
       title: 'No parcels waiting',
-      body: 'Snap a parcel notice or type its code. It will be on your screen when you reach the locker.',
+      body: 'Snap a parcel notice or type its code. Open Snapdue near the locker and the code is on top.',
     },
     collected: { title: 'Nothing collected yet', body: 'Parcels move here when you mark them as collected.' },
   },

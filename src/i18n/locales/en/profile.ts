@@ -15,7 +15,8 @@ export const profile = {
   version: 'Version',
   privacy: {
     title: 'Privacy',
-    headline: 'No account. No cloud. No tracking.',
+    headline: 'No account, and nothing kept online.',
+    permissions: 'Permissions in Settings',
     leaves: 'What leaves your phone',
     stays: 'What stays on your phone',
     photos: {
@@ -41,7 +42,7 @@ export const profile = {
   },
   licences: {
     title: 'Licences',
-    intro: 'Snapdue is built on this open-source work. Tap a name to read its licence.',
+    intro: 'Snapdue is built on this open-source work. Each name leads to the project and its licence.',
     groups: { design: 'Type and icons', app: 'In the app', server: 'On the server' },
   },
 };

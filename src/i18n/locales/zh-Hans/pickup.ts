@@ -17,7 +17,10 @@ export const pickup = {
   copied: '已复制取件码',
   marked: { collected: '已标记为已取件', pending: '已移回待取件' },
   empty: {
-    pending: { title: '没有待取的包裹', body: '拍下取件通知或输入取件码，走到取件点时它就会出现在屏幕上。' },
+    pending: {
+      title: '没有待取的包裹',
+      body: '拍下取件通知或输入取件码，在取件点附近打开 Snapdue，取件码就在最上方。',
+    },
     collected: { title: '还没有取过件', body: '标记为已取件的包裹会移到这里。' },
   },
 };

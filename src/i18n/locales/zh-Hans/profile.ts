@@ -14,7 +14,8 @@ export const profile = {
   version: '版本',
   privacy: {
     title: '隐私',
-    headline: '无需账号，不上云端，不做追踪。',
+    headline: '无需账号，线上不留存任何内容。',
+    permissions: '在设置中管理权限',
     leaves: '会离开手机的内容',
     stays: '只留在手机上的内容',
     photos: {
@@ -40,7 +41,7 @@ export const profile = {
   },
   licences: {
     title: '开源许可',
-    intro: 'Snapdue 基于以下开源项目构建。点按名称可查看其许可。',
+    intro: 'Snapdue 基于以下开源项目构建。点按名称可查看项目及其许可。',
     groups: { design: '字体和图标', app: '应用内', server: '服务器端' },
   },
 };
