@@ -30,8 +30,8 @@ export class TranscriptionConnection {
   private decodedByteCount = 0;
   private state: 'receiving' | 'finishing' | 'closed' = 'receiving';
   private isDecoding = false;
-  private idleTimer?: NodeJS.Timeout;
-  private connectionTimer?: NodeJS.Timeout;
+  private idleTimer?: ReturnType<typeof setTimeout>;
+  private connectionTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly socket: WebSocket,

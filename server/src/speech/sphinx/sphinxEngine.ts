@@ -39,7 +39,8 @@ export async function createSphinxEngine(
   }
 
   try {
-    await Promise.all(workers.map((worker) => callWorker(worker, 'reset')));
+    // No timeout applies here: a slow start on a busy host must not turn voice off until the next restart.
+    await Promise.all(workers.map((worker) => worker.exec('reset')));
     return { name: 'pocketsphinx', openSession, close };
   } catch (error) {
     await close();
