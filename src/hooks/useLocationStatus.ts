@@ -8,7 +8,7 @@ import { useStores } from './useStores';
 
 type Restriction = Exclude<LocationAccess, 'granted'> | 'revoked';
 
-export interface LocationStatus {
+interface LocationStatus {
   status: Restriction | 'granted' | 'noFix';
   /** What keeps the app from reading the position, if anything. */
   restriction: Restriction | undefined;

@@ -92,6 +92,17 @@ describe('the location watch', () => {
     expect(locator.listeners.size).toBe(0);
   });
 
+  it('reads the access again when it fails to start', async () => {
+    const { leaveAndReturn, locator } = await renderLocatedApp({ records });
+
+    await leaveAndReturn(() => {
+      locator.getAccess = jest.fn().mockResolvedValueOnce('granted').mockResolvedValue('servicesOff');
+      locator.watchFixes = () => Promise.reject(new Error('Location services are disabled'));
+    });
+
+    expect(screen.getByText('Location services are off on this phone.')).toBeOnTheScreen();
+  });
+
   it('ends the prompts and says why when permission was revoked while away', async () => {
     const { leaveAndReturn, locator } = await renderLocatedApp({ records, position: LOCKER });
 
