@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { listPickups } from '../../domain/pickup/listPickups';
 import type { Pickup } from '../../domain/records';
 import { useOpenForm } from '../../hooks/useOpenForm';
@@ -7,6 +7,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
 import { joinDetails } from '../../utils/joinDetails';
+import { AnimatedList } from '../ui/AnimatedList';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Screen, useListContentStyle } from '../ui/Screen';
@@ -47,7 +48,7 @@ export function PickupListScreen(): ReactElement {
           ]}
         />
       </View>
-      <FlatList
+      <AnimatedList
         key={status}
         data={listPickups(pickups, status)}
         contentContainerStyle={[contentStyle, styles.list]}

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hasCoordinates } from '../../domain/location';
 import type { Place } from '../../domain/records';
 import { openRecord } from '../../hooks/navigation';
@@ -9,6 +9,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
 import { RecordThumbnail } from '../photo/RecordThumbnail';
+import { AnimatedList } from '../ui/AnimatedList';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -75,7 +76,7 @@ export function PlaceListScreen(): ReactElement {
       title={t('place.title')}
       action={places.length > 0 && <IconButton icon="add" label={t('place.add')} onPress={addPlace} />}
     >
-      <FlatList
+      <AnimatedList
         data={places}
         contentContainerStyle={[contentStyle, styles.list]}
         renderItem={({ item }) => <PlaceCard place={item} />}

@@ -1,7 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
-import type { Reminder } from '../../domain/records';
-import { groupReminders } from '../../domain/reminder/groups';
+import { StyleSheet, View } from 'react-native';
+import { groupReminders, type ReminderGroups } from '../../domain/reminder/groups';
 import { getOccurrenceKey, type Occurrence } from '../../domain/reminder/occurrence';
 import { useNow } from '../../hooks/useClock';
 import { useOpenForm } from '../../hooks/useOpenForm';
@@ -9,6 +8,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
 import { joinDetails } from '../../utils/joinDetails';
+import { AnimatedList } from '../ui/AnimatedList';
 import { Button } from '../ui/Button';
 import { RowGroupCell } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -21,12 +21,17 @@ const GROUP_NAMES = ['today', 'upcoming', 'done'] as const;
 // In screen heights. Each row has gesture handlers, so the default of 21 mounts too many.
 const WINDOW_SIZE = 7;
 
-interface ReminderCellProps {
-  reminder: Reminder;
-  date: string;
+interface ReminderCellProps extends Occurrence {
   isFirst: boolean;
   isLast: boolean;
 }
+
+interface GroupHeading {
+  groupName: (typeof GROUP_NAMES)[number];
+  count: number;
+}
+
+type ListItem = GroupHeading | ReminderCellProps;
 
 // Grouping creates new Occurrence objects, so the cell takes their fields and skips unchanged rows.
 const ReminderCell = memo(function ReminderCell({ reminder, date, isFirst, isLast }: ReminderCellProps) {
@@ -37,6 +42,20 @@ const ReminderCell = memo(function ReminderCell({ reminder, date, isFirst, isLas
   );
 });
 
+/** One flat list, so that a row keeps its key and slides when it changes group. */
+function listItems(groups: ReminderGroups): ListItem[] {
+  return GROUP_NAMES.flatMap((groupName) => {
+    const count = groups[groupName].length;
+    const cells = groups[groupName].map(({ reminder, date }, index) => ({
+      reminder,
+      date,
+      isFirst: index === 0,
+      isLast: index === count - 1,
+    }));
+    return count > 0 ? [{ groupName, count }, ...cells] : [];
+  });
+}
+
 export function ReminderListScreen(): ReactElement {
   const t = useTranslation();
   const now = useNow();
@@ -45,31 +64,29 @@ export function ReminderListScreen(): ReactElement {
   const { openNewForm } = useOpenForm();
   const addReminder = (): void => openNewForm({ kind: 'reminder', fields: {} });
 
-  const sections = useMemo(() => {
-    const groups = groupReminders(reminders, now);
-    return GROUP_NAMES.map((key) => ({ key, data: groups[key] })).filter(({ data }) => data.length > 0);
-  }, [reminders, now]);
+  const items = useMemo(() => listItems(groupReminders(reminders, now)), [reminders, now]);
+
+  function renderItem(item: ListItem, index: number): ReactElement {
+    if ('reminder' in item) return <ReminderCell {...item} />;
+    return (
+      <View style={index > 0 && styles.laterHeading}>
+        <SectionHeader title={joinDetails(t(`reminder.groups.${item.groupName}`), `${item.count}`)} />
+      </View>
+    );
+  }
 
   return (
     <Screen
       title={t('reminder.title')}
-      action={
-        sections.length > 0 && <IconButton icon="add" label={t('reminder.add')} onPress={addReminder} />
-      }
+      action={items.length > 0 && <IconButton icon="add" label={t('reminder.add')} onPress={addReminder} />}
     >
-      <SectionList<Occurrence, (typeof sections)[number]>
-        sections={sections}
-        keyExtractor={getOccurrenceKey}
+      <AnimatedList
+        data={items}
+        keyExtractor={(item) => ('reminder' in item ? getOccurrenceKey(item) : item.groupName)}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        initialNumToRender={14}
         windowSize={WINDOW_SIZE}
-        stickySectionHeadersEnabled={false}
         contentContainerStyle={contentStyle}
-        renderSectionHeader={({ section }) => (
-          <SectionHeader title={joinDetails(t(`reminder.groups.${section.key}`), `${section.data.length}`)} />
-        )}
-        renderSectionFooter={() => <View style={styles.sectionGap} />}
-        renderItem={({ item, index, section }) => (
-          <ReminderCell {...item} isFirst={index === 0} isLast={index === section.data.length - 1} />
-        )}
         ListEmptyComponent={
           <StateView title={t('reminder.empty.title')} body={t('reminder.empty.body')}>
             <Button icon="add" label={t('reminder.add')} onPress={addReminder} />
@@ -81,5 +98,5 @@ export function ReminderListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sectionGap: { height: SPACING.md },
+  laterHeading: { paddingTop: SPACING.md },
 });

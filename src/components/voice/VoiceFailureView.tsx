@@ -1,4 +1,3 @@
-import { MAX_NOTE_LENGTH } from '@snapdue/common/fields';
 import type { ReactElement } from 'react';
 import { readKnownFields } from '../../domain/voice/readKnownFields';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -42,8 +41,8 @@ export function VoiceFailureView({ failure, text, onCorrect, onRetry }: VoiceFai
   // Always a reminder, because no other kind has a note to hold the text.
   function fillInManually(): void {
     const { fields, uncertainFields } = readKnownFields(text, new Date(), languageTag);
-    const note = text.slice(0, MAX_NOTE_LENGTH);
-    openManualFallback({ kind: 'reminder', fields: { ...fields, note }, uncertainFields });
+
+    openManualFallback({ kind: 'reminder', fields: { ...fields, note: text }, uncertainFields });
   }
 
   const manualAction = {

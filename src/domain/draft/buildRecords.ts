@@ -95,6 +95,7 @@ export function mergePickups(existing: Pickup, repeated: Pickup): Pickup {
     ...existing,
     status: 'pending',
     collectedAt: undefined,
+    lastPromptAt: undefined,
     createdAt: existing.status === 'pending' ? existing.createdAt : repeated.createdAt,
     carrier: repeated.carrier ?? existing.carrier,
     photoUri: existing.photoUri ?? repeated.photoUri,
