@@ -17,7 +17,7 @@ const STATUS_CODES = {
   busy: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_CODES;
+type ErrorCode = keyof typeof STATUS_CODES;
 
 /** An error whose code and message are sent to the client. */
 export class ApiError extends Error {

@@ -11,7 +11,7 @@ import { sendError } from './sendError';
 import type { Settings } from './settings';
 import type { SpeechEngine } from './speech/SpeechEngine';
 
-export interface Engines {
+interface Engines {
   photoRecognizer: PhotoRecognizer;
   speechEngine: SpeechEngine;
 }

@@ -71,16 +71,16 @@ export async function* readPages(runTask: TaskRunner, bytes: Uint8Array): AsyncG
   let lines = await readLines(upright, upright.regions);
   yield layOutPage(lines, upright.image);
 
-  const coarse = await scanImage(runTask, upright.image, PIXEL_COUNTS.coarse);
-  lines = await addLines(lines, coarse, coarse.regions);
-  yield layOutPage(lines, upright.image);
-
   // The expiry stamp of a blister strip runs across the strip's other print.
   const crosswise = quarterTurns % 2 === 1 ? original : await scanCrosswise(runTask, upright);
   if (crosswise) {
     const uprightLines = lines.filter(({ region }) => isHorizontal(region));
     yield stackPages(layOutPage(uprightLines, upright.image), await readHorizontalText(runTask, crosswise));
   }
+
+  const coarse = await scanImage(runTask, upright.image, PIXEL_COUNTS.coarse);
+  lines = await addLines(lines, coarse, coarse.regions);
+  yield layOutPage(lines, upright.image);
 
   if (hasSmallPrint(upright)) {
     const fine = await scanImage(runTask, upright.image, PIXEL_COUNTS.fine);
