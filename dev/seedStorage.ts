@@ -1,8 +1,7 @@
-import { RECORD_SCHEMAS, type CollectionName, type RecordOf } from '../src/domain/records';
+import type { CollectionName, RecordOf } from '../src/domain/records';
 import type { Settings } from '../src/domain/settings';
 import type { KeyValueStorage } from '../src/services/storage/KeyValueStorage';
 import { createPersistenceStore } from '../src/store/persistenceStore';
-import { getRecordStore } from '../src/store/records';
 import { createRecordStores } from '../src/store/recordStore';
 import { updateSettings } from '../src/store/settings';
 
@@ -13,11 +12,11 @@ export async function seedStorage(storage: KeyValueStorage, seed: SeedRecords): 
   const stores = createRecordStores();
   const { load, flush } = createPersistenceStore(storage, stores).getState();
   await load();
-  for (const name of Object.keys(RECORD_SCHEMAS) as CollectionName[]) {
-    getRecordStore(stores, name)
-      .getState()
-      .putAll(seed[name] ?? []);
-  }
+  stores.countdowns.getState().putAll(seed.countdowns ?? []);
+  stores.countdownTypes.getState().putAll(seed.countdownTypes ?? []);
+  stores.reminders.getState().putAll(seed.reminders ?? []);
+  stores.places.getState().putAll(seed.places ?? []);
+  stores.pickups.getState().putAll(seed.pickups ?? []);
   if (seed.settings) updateSettings(stores, seed.settings);
   await flush();
 }

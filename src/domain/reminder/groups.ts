@@ -13,7 +13,7 @@ import { isOccurrenceDate } from './recurrence';
 
 const UPCOMING_DAY_COUNT = 7;
 
-interface ReminderGroups {
+export interface ReminderGroups {
   today: Occurrence[];
   upcoming: Occurrence[];
   done: Occurrence[];
