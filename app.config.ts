@@ -16,5 +16,8 @@ export default function getConfig({ config }: ConfigContext): ConfigContext['con
       `EXPO_PUBLIC_API_URL must be an https URL in a release build, got ${JSON.stringify(apiUrl)}`,
     );
   }
-  return { ...config, ios: { ...config.ios, infoPlist: englishPrompts.ios } };
+  return {
+    ...config,
+    ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...englishPrompts.ios } },
+  };
 }

@@ -69,6 +69,10 @@ describe('the generated native projects', () => {
     expect(android.manifest.manifest.application[0]).not.toHaveProperty('service');
   });
 
+  it("keep the records in the iPhone's own backup, as the photos are", () => {
+    expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
   it("raise AsyncStorage's total size on Android", () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',

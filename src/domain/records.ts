@@ -27,7 +27,8 @@ const coordinateFields = {
 
 export const countdownSchema = z.object({
   id: idSchema,
-  typeId: idSchema,
+  /** Any value that names no type is shown as the general type. */
+  typeId: z.string(),
   label: z.string(),
   durationSec: durationSecSchema,
   startedAt: instantSchema.optional(),

@@ -25,13 +25,15 @@ async function writePhotos(
   photos: readonly ArchivedPhoto[],
   onProgress: OnProgress,
 ): Promise<void> {
+  // A file that is already there may belong to a set-aside record, so a failure does not remove it.
+  const newPhotos = photos.filter(({ photoUri }) => !photoFiles.resolveUri(photoUri));
   try {
     for (const [index, photo] of photos.entries()) {
       await photoFiles.writeBytes(photo.photoUri, await photo.readBytes());
       onProgress((index + 1) / photos.length);
     }
   } catch (error) {
-    await Promise.allSettled(photos.map(({ photoUri }) => photoFiles.remove(photoUri)));
+    await Promise.allSettled(newPhotos.map(({ photoUri }) => photoFiles.remove(photoUri)));
     throw error;
   }
 }

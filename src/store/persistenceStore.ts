@@ -8,14 +8,15 @@ import {
   STORED_NAMES,
   type StoredRecord,
 } from '../services/storage/layout';
-import { readSnapshot, type Snapshot } from '../services/storage/readSnapshot';
+import { createSnapshotReader, type Snapshot } from '../services/storage/readSnapshot';
 import type { RecordStore, RecordStores } from './recordStore';
 
 export interface PersistenceState {
   loadStatus: 'loading' | 'ready' | 'readFailed' | 'newerVersion';
-  /** The number of invalid records that this load found and set aside. */
-  setAsideCount: number;
-  hasWriteFailed: boolean;
+  /** True when this load found invalid data and set it aside. */
+  hasSetAsideData: boolean;
+  /** The number of writes that failed since the last one that succeeded. */
+  failedWriteCount: number;
   /** Fills the record stores. Call it again to retry a failed read; after a success it does nothing. */
   load(): Promise<void>;
   /** Writes the pending changes now, and resolves to true when all of them are stored. */
@@ -28,6 +29,7 @@ export function createPersistenceStore(
 ): StoreApi<PersistenceState> {
   // Each collection is validated by its own schema on read, so from here on only the ids matter.
   const stores = recordStores as unknown as PerCollection<RecordStore<StoredRecord>>;
+  const readSnapshot = createSnapshotReader(storage);
   let writer: RecordWriter | undefined;
   let pendingLoad: Promise<void> | undefined;
   let lastWrite = Promise.resolve(true);
@@ -47,11 +49,11 @@ export function createPersistenceStore(
       isDirty = false;
       try {
         await writer.commit(mapCollections((name) => stores[name].getState().records));
-        set({ hasWriteFailed: false });
+        set({ failedWriteCount: 0 });
         return true;
       } catch {
         isDirty = true;
-        set({ hasWriteFailed: true });
+        set({ failedWriteCount: get().failedWriteCount + 1 });
         return false;
       }
     }
@@ -62,14 +64,14 @@ export function createPersistenceStore(
         stores[name].setState({ records: snapshot.records[name] });
         stores[name].subscribe(scheduleWrite);
       }
-      const setAsideCount = snapshot.setAsideEntries.reduce((sum, entry) => sum + entry.recordCount, 0);
-      if (setAsideCount > 0) scheduleWrite();
-      set({ loadStatus: 'ready', setAsideCount });
+      const hasSetAsideData = snapshot.setAsideEntries.length > 0;
+      if (hasSetAsideData) scheduleWrite();
+      set({ loadStatus: 'ready', hasSetAsideData });
     }
 
     async function readStorage(): Promise<void> {
       set({ loadStatus: 'loading' });
-      const result = await readSnapshot(storage).catch(() => 'readFailed' as const);
+      const result = await readSnapshot().catch(() => 'readFailed' as const);
       if (typeof result === 'string') {
         pendingLoad = undefined;
         set({ loadStatus: result });
@@ -80,8 +82,8 @@ export function createPersistenceStore(
 
     return {
       loadStatus: 'loading',
-      setAsideCount: 0,
-      hasWriteFailed: false,
+      hasSetAsideData: false,
+      failedWriteCount: 0,
 
       load() {
         pendingLoad ??= readStorage();

@@ -1,5 +1,6 @@
 import { ITEM_COLLECTIONS } from '../domain/recordRef';
 import type { CollectionName, RecordOf } from '../domain/records';
+import { isPhotoSetAside } from '../services/storage/isPhotoSetAside';
 import type { Stores } from './createStores';
 import type { RecordStore, RecordStores } from './recordStore';
 
@@ -21,11 +22,15 @@ export function findRecord<Name extends CollectionName>(
     .records.find((record) => record.id === id);
 }
 
+/** Never rejects: after any failure the file stays, which loses nothing. */
 export async function removePhotoIfUnreferenced(stores: Stores, photoUri: string): Promise<void> {
   const isReferenced = ITEM_COLLECTIONS.some((name) =>
     stores[name].getState().records.some((record) => record.photoUri === photoUri),
   );
   if (isReferenced) return;
   // If the deletion is not stored, the record returns at the next launch and needs its photo.
-  if (await stores.persistence.getState().flush()) await stores.services.photoFiles.remove(photoUri);
+  if (!(await stores.persistence.getState().flush())) return;
+  const { storage, photoFiles } = stores.services;
+  if (await isPhotoSetAside(storage, photoUri).catch(() => true)) return;
+  await photoFiles.remove(photoUri).catch(() => undefined);
 }

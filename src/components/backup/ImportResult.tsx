@@ -13,7 +13,7 @@ import { EndedTimersNotice } from './EndedTimersNotice';
 
 export function ImportResult({ summary }: { summary: ImportSummary }): ReactElement {
   const t = useTranslation();
-  const hasWriteFailed = useStore(useStores().persistence, (state) => state.hasWriteFailed);
+  const hasWriteFailed = useStore(useStores().persistence, (state) => state.failedWriteCount > 0);
   const outcome = hasWriteFailed ? 'notSaved' : 'imported';
   const title = t(`backup.${outcome}.title`);
   useAnnouncement(title);

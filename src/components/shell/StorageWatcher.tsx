@@ -5,41 +5,36 @@ import { useTranslation } from '../../hooks/useTranslation';
 
 const WRITE_FAILED_BANNER_ID = 'writeFailed';
 
-/** Tells the user about a failed write, and about records that were set aside at launch. */
+/** Tells the user about a failed write, and about data that was set aside at launch. */
 export function StorageWatcher(): null {
   const t = useTranslation();
   const { showBanner, hideBanner } = useOverlay();
-  const { hasWriteFailed, setAsideCount, flush } = useStore(useStores().persistence);
+  const { failedWriteCount, hasSetAsideData, flush } = useStore(useStores().persistence);
 
+  // Each failure shows the banner again, so dismissing it does not hide the loss of a later change.
   useEffect(() => {
-    if (!hasWriteFailed) return;
-    function showWriteFailure(): void {
-      showBanner({
-        id: WRITE_FAILED_BANNER_ID,
-        icon: 'warning',
-        tone: 'bill',
-        title: t('storage.writeFailed.title'),
-        body: t('storage.writeFailed.body'),
-        actions: [{ label: t('common.retry'), onPress: retryWrite }],
-      });
-    }
-    async function retryWrite(): Promise<void> {
-      if (!(await flush())) showWriteFailure();
-    }
-    showWriteFailure();
+    if (failedWriteCount === 0) return;
+    showBanner({
+      id: WRITE_FAILED_BANNER_ID,
+      icon: 'warning',
+      tone: 'bill',
+      title: t('storage.writeFailed.title'),
+      body: t('storage.writeFailed.body'),
+      actions: [{ label: t('common.retry'), onPress: () => void flush() }],
+    });
     return () => hideBanner(WRITE_FAILED_BANNER_ID);
-  }, [hasWriteFailed, flush, showBanner, hideBanner, t]);
+  }, [failedWriteCount, flush, showBanner, hideBanner, t]);
 
   useEffect(() => {
-    if (setAsideCount === 0) return;
+    if (!hasSetAsideData) return;
     showBanner({
       id: 'setAside',
       icon: 'archive',
       tone: 'bill',
-      title: t('storage.setAside.title', { count: setAsideCount }),
+      title: t('storage.setAside.title'),
       body: t('storage.setAside.body'),
     });
-  }, [setAsideCount, showBanner, t]);
+  }, [hasSetAsideData, showBanner, t]);
 
   return null;
 }

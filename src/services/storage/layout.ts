@@ -34,13 +34,14 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export const MANIFEST_KEY = 'snapdue/manifest';
 export const ROW_KEY_PREFIX = 'snapdue/rows/';
+export const SET_ASIDE_KEY_PREFIX = 'snapdue/setAside/';
 
 export function getRowKey(name: StoredName, rowId: number): string {
   return `${ROW_KEY_PREFIX}${name}/${rowId}`;
 }
 
 export function getSetAsideKey(name: StoredName | 'manifest', rowId: number): string {
-  return `snapdue/setAside/${name}/${rowId}`;
+  return `${SET_ASIDE_KEY_PREFIX}${name}/${rowId}`;
 }
 
 /** Returns 0 for a key without a row id. */

@@ -1,5 +1,6 @@
 import { MAX_RECORD_JSON_LENGTH } from '../../domain/storedFormat';
 import type { Row, StoredRecord } from './layout';
+import { joinRow } from './rowText';
 
 /** Far below Android's row limit, because an edit serialises and rewrites its whole row. */
 const TARGET_ROW_LENGTH = 64_000;
@@ -32,7 +33,7 @@ function packRows(records: readonly StoredRecord[]): NewRow[] {
     group.jsonParts.push(json);
     group.jsonLength += json.length;
   }
-  return groups.map((group) => ({ records: group.records, json: `[${group.jsonParts.join(',')}]` }));
+  return groups.map((group) => ({ records: group.records, json: joinRow(group.jsonParts) }));
 }
 
 function matchesAt(row: Row, records: readonly StoredRecord[], startIndex: number): boolean {

@@ -16,13 +16,12 @@ import {
   type StoredName,
   type StoredRecord,
 } from './layout';
+import { parseIntactLines } from './rowText';
 
 /** Data that failed validation. It is copied to `key` before the row that held it is replaced. */
-export interface SetAsideEntry {
+interface SetAsideEntry {
   key: string;
   text: string;
-  /** A row that is not a JSON array counts as one, since its record count is unknown. */
-  recordCount: number;
 }
 
 export interface Snapshot {
@@ -34,7 +33,10 @@ export interface Snapshot {
   isFirstLaunch: boolean;
 }
 
-// Validation is most of the load time, and a compiled schema is several times faster.
+type ReadResult = Snapshot | 'newerVersion';
+
+// Validation is most of the load time, and a compiled schema is several times faster. Where the
+// engine has no `Function` constructor, `z.compile` returns the schema unchanged.
 const COMPILED_SCHEMAS = mapCollections((name) => z.compile<z.ZodType<StoredRecord>>(STORED_SCHEMAS[name]));
 
 interface ParsedRow extends Row {
@@ -47,20 +49,16 @@ async function readRow(storage: KeyValueStorage, name: StoredName, id: number): 
   const row = { id, records, jsonLength: text.length };
   const key = getSetAsideKey(name, id);
 
-  const values = parseJson(text);
-  if (!Array.isArray(values)) return { ...row, setAsideEntry: { key, text, recordCount: 1 } };
-
+  const rowValue = parseJson(text);
+  const isArray = Array.isArray(rowValue);
   const invalidValues: unknown[] = [];
-  for (const value of values) {
+  for (const value of isArray ? rowValue : parseIntactLines(text)) {
     const result = COMPILED_SCHEMAS[name].safeParse(value);
     if (result.success) records.push(result.data);
     else invalidValues.push(value);
   }
-  if (invalidValues.length === 0) return row;
-  return {
-    ...row,
-    setAsideEntry: { key, text: JSON.stringify(invalidValues), recordCount: invalidValues.length },
-  };
+  if (isArray && invalidValues.length === 0) return row;
+  return { ...row, setAsideEntry: { key, text: isArray ? JSON.stringify(invalidValues) : text } };
 }
 
 function findRowIds(keys: readonly string[], name: StoredName): number[] {
@@ -75,9 +73,8 @@ function keepLatestById(records: readonly StoredRecord[]): StoredRecord[] {
   return [...new Map(records.map((record) => [record.id, record])).values()];
 }
 
-/** Reads and validates every collection. It writes nothing, and rejects when any read rejects. */
-export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot | 'newerVersion'> {
-  const [keys, manifestText] = await Promise.all([storage.getAllKeys(), storage.getItem(MANIFEST_KEY)]);
+async function readSnapshot(storage: KeyValueStorage, keys: readonly string[]): Promise<ReadResult> {
+  const manifestText = await storage.getItem(MANIFEST_KEY);
   const manifestValue = parseJson(manifestText ?? '');
   if (hasNewerVersion(manifestValue)) return 'newerVersion';
 
@@ -97,7 +94,7 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot |
   if (!manifest && !isFirstLaunch) {
     lastRowId += 1;
     const key = getSetAsideKey('manifest', lastRowId);
-    setAsideEntries.push({ key, text: manifestText ?? '', recordCount: 1 });
+    setAsideEntries.push({ key, text: manifestText ?? '' });
   }
 
   return {
@@ -109,5 +106,20 @@ export async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot |
     setAsideEntries,
     lastRowId,
     isFirstLaunch,
+  };
+}
+
+/** The returned function reads and validates every collection. It writes nothing, and rejects when a read does. */
+export function createSnapshotReader(storage: KeyValueStorage): () => Promise<ReadResult> {
+  let initialKeyCount: number | undefined;
+
+  return async () => {
+    const keys = await storage.getAllKeys();
+    initialKeyCount ??= keys.length;
+    // On iOS a key whose read failed is unlisted until the app restarts, and for good after the next write.
+    if (keys.length < initialKeyCount) {
+      throw new Error(`Storage must list ${initialKeyCount} keys on a retry, got ${keys.length}`);
+    }
+    return readSnapshot(storage, keys);
   };
 }

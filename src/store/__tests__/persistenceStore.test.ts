@@ -14,7 +14,7 @@ describe('loading', () => {
     const app = await launch();
     await jest.runAllTimersAsync();
 
-    expect(app.getStatus()).toMatchObject({ loadStatus: 'ready', setAsideCount: 0 });
+    expect(app.getStatus()).toMatchObject({ loadStatus: 'ready', hasSetAsideData: false });
     expect(app.storage.items.size).toBe(0);
   });
 
@@ -23,7 +23,7 @@ describe('loading', () => {
 
     const { stores, getStatus } = await launch(createFakeStorage(items));
 
-    expect(getStatus()).toMatchObject({ loadStatus: 'ready', setAsideCount: 0 });
+    expect(getStatus()).toMatchObject({ loadStatus: 'ready', hasSetAsideData: false });
     for (const [name, rowIds] of Object.entries(storedFormatV1[MANIFEST_KEY].rowIds)) {
       const expectedRecords = rowIds.flatMap((id) => storedFormatV1[`snapdue/rows/${name}/${id}`]);
       expect(stores[name].getState().records).toMatchObject(expectedRecords);

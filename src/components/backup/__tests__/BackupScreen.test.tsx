@@ -214,6 +214,17 @@ describe('import', () => {
     expectEmptyPhone(app);
   });
 
+  it('keeps a photo that was already on the phone when it fails', async () => {
+    const app = await openBackup({}, [PHOTO_URI]);
+    app.services.photoFiles.writeBytes = () => Promise.reject(new Error('Disk is full'));
+
+    await pickFile(app, BACKUP);
+    await press('Add to this phone');
+
+    expect(screen.getByText('Couldn’t import the backup')).toBeOnTheScreen();
+    expect([...app.services.photoFiles.files.keys()]).toEqual([PHOTO_URI]);
+  });
+
   it('reports success only once the records are stored', async () => {
     const app = await openBackup();
     await pickFile(app, BACKUP);

@@ -40,7 +40,7 @@ describe('stored records', () => {
 
     await app.relaunch();
 
-    expect(screen.getByText('1 saved item couldn’t be read')).toBeOnTheScreen();
+    expect(screen.getByText('Some saved data couldn’t be read')).toBeOnTheScreen();
     expect(screen.getByText('A-4821')).toBeOnTheScreen();
   });
 });
@@ -58,6 +58,16 @@ describe('a failed write', () => {
     await startTimerOnFullDisk();
 
     await press('Retry');
+
+    expect(screen.getByText(WRITE_FAILED_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is shown again when a later change fails after it was dismissed', async () => {
+    await startTimerOnFullDisk();
+    await press('Dismiss');
+    expect(screen.queryByText(WRITE_FAILED_TITLE)).toBeNull();
+
+    await press(/^Pause/);
 
     expect(screen.getByText(WRITE_FAILED_TITLE)).toBeOnTheScreen();
   });
@@ -96,6 +106,16 @@ describe('the photo of a record', () => {
     await advanceTime(10_000);
 
     expect(services.photoFiles.files.size).toBe(0);
+  });
+
+  it('is kept while a set-aside record references it', async () => {
+    const { services } = await renderDetail(['photos/gas.jpg']);
+    services.storage.items.set('snapdue/setAside/reminders/90', '[{"title":42,"photoUri":"photos/gas.jpg"}]');
+
+    await press('Delete');
+    await advanceTime(10_000);
+
+    expect(services.photoFiles.files.size).toBe(1);
   });
 
   it('is kept when the deletion could not be stored', async () => {

@@ -12,7 +12,7 @@ export const storage = {
     body: 'Your phone may be out of space. Free some up, then retry before you close Snapdue.',
   },
   setAside: {
-    title: { one: '1 saved item couldn’t be read', other: '%{count} saved items couldn’t be read' },
+    title: 'Some saved data couldn’t be read',
     body: 'What couldn’t be read is kept aside on this phone. Everything else opened normally.',
   },
 };

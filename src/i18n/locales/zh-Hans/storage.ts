@@ -6,7 +6,7 @@ export const storage = {
   newerVersion: { title: '请更新 Snapdue', body: '你的记录由更新的版本保存。记录完好无损，更新后即可打开。' },
   writeFailed: { title: '无法保存更改', body: '手机存储空间可能已满。请清理空间，并在关闭 Snapdue 前重试。' },
   setAside: {
-    title: { one: '有 1 项记录无法读取', other: '有 %{count} 项记录无法读取' },
+    title: '部分已保存的数据无法读取',
     body: '无法读取的内容已单独保留在手机上，其余记录均已正常打开。',
   },
 };
