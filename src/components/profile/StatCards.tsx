@@ -17,10 +17,10 @@ interface StatCardProps {
 }
 
 function StatCard({ collection, tone, count }: StatCardProps): ReactElement {
-  const label = useTranslation()(`profile.stats.${collection}`);
+  const label = useTranslation()(`profile.stats.${collection}`, { count });
   return (
     <Touchable
-      aria-label={`${label}: ${count}`}
+      aria-label={`${count} ${label}`}
       onPress={() => router.push(`/${collection}`)}
       style={styles.cell}
     >

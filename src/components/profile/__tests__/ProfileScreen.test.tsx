@@ -53,10 +53,17 @@ describe('Profile', () => {
     expect(screen.getByText('1.2.3')).toBeOnTheScreen();
   });
 
+  it('uses the plural for a count other than one', async () => {
+    await renderProfile({ records: { places: [buildPlace(), buildPlace()] } });
+
+    expect(screen.getByRole('button', { name: '2 Places' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '0 Pickups' })).toBeOnTheScreen();
+  });
+
   it.each([
-    ['Reminders: 1', 'Reminders'],
-    ['Pickups: 1', 'Pickups'],
-    ['Places: 1', 'Places'],
+    ['1 Reminder', 'Reminders'],
+    ['1 Pickup', 'Pickups'],
+    ['1 Place', 'Places'],
     ['Session history', 'Session history'],
     ['Backup', 'Backup'],
     ['Privacy', 'What leaves your phone'],

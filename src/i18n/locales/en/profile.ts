@@ -1,6 +1,10 @@
 export const profile = {
   overline: 'Your records stay on this phone',
-  stats: { reminders: 'Reminders', pickups: 'Pickups', places: 'Places' },
+  stats: {
+    reminders: { one: 'Reminder', other: 'Reminders' },
+    pickups: { one: 'Pickup', other: 'Pickups' },
+    places: { one: 'Place', other: 'Places' },
+  },
   appearance: 'Appearance',
   themes: { light: 'Light', dark: 'Dark', system: 'System' },
   cameraButton: 'Camera button',

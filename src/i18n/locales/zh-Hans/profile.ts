@@ -1,6 +1,10 @@
 export const profile = {
   overline: '你的记录只保存在这部手机上',
-  stats: { reminders: '提醒', pickups: '取件', places: '地点' },
+  stats: {
+    reminders: { one: '提醒', other: '提醒' },
+    pickups: { one: '取件', other: '取件' },
+    places: { one: '地点', other: '地点' },
+  },
   appearance: '外观',
   themes: { light: '浅色', dark: '深色', system: '跟随系统' },
   cameraButton: '相机按钮',
