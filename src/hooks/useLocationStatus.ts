@@ -13,8 +13,8 @@ interface LocationStatus {
   /** What keeps the app from reading the position, if anything. */
   restriction: Restriction | undefined;
   /** What the user can do about the status. */
-  remedy: 'allow' | 'turnOn' | 'settings';
-  applyRemedy(): void;
+  accessAction: 'allow' | 'turnOn' | 'settings';
+  runAccessAction(): void;
 }
 
 export function useLocation<Value>(selector: (state: LocationState) => Value): Value {
@@ -39,12 +39,17 @@ export function useLocationStatus(): LocationStatus {
   const status = restriction ?? grantedStatus;
 
   if (status === 'notAsked')
-    return { status, restriction, remedy: 'allow', applyRemedy: () => void requestAccess() };
+    return { status, restriction, accessAction: 'allow', runAccessAction: () => void requestAccess() };
   if (status === 'servicesOff') {
-    const applyRemedy = (): void => void services.locator.enableServices().then(refreshAccess);
-    return { status, restriction, remedy: 'turnOn', applyRemedy };
+    const runAccessAction = (): void => void services.locator.enableServices().then(refreshAccess);
+    return { status, restriction, accessAction: 'turnOn', runAccessAction };
   }
-  return { status, restriction, remedy: 'settings', applyRemedy: () => void services.openSystemSettings() };
+  return {
+    status,
+    restriction,
+    accessAction: 'settings',
+    runAccessAction: () => void services.openSystemSettings(),
+  };
 }
 
 /** Android's quick settings turn location off without taking the app out of the foreground. */

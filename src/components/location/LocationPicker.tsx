@@ -35,7 +35,7 @@ export function LocationPicker({
 }: LocationPickerProps): ReactElement {
   const t = useTranslation();
   const showOptions = useOptionSheet();
-  const { restriction, remedy, applyRemedy } = useLocationStatus();
+  const { restriction, accessAction, runAccessAction } = useLocationStatus();
   useAccessRefreshOnFocus();
   const records = { places: useRecords('places'), pickups: useRecords('pickups') };
   const savedLocations = listSavedLocations(records, name, recordId);
@@ -91,8 +91,8 @@ export function LocationPicker({
   const choiceText =
     type === 'current' ? currentLabel : (selectedLocation?.name ?? t(`location.choices.${type}`));
   // Saving asks for the permission, so the default of a new record needs no explanation.
-  const obstacle = restriction === 'notAsked' && type !== 'saved' ? undefined : restriction;
-  const message = obstacle ? t(`location.explanations.${obstacle}`) : hint;
+  const visibleRestriction = restriction === 'notAsked' && type !== 'saved' ? undefined : restriction;
+  const message = visibleRestriction ? t(`location.explanations.${visibleRestriction}`) : hint;
 
   return (
     <View>
@@ -116,12 +116,12 @@ export function LocationPicker({
               {message}
             </Text>
           )}
-          {obstacle && (
+          {visibleRestriction && (
             <Button
               variant="secondary"
               size="small"
-              label={t(`location.remedies.${remedy}`)}
-              onPress={applyRemedy}
+              label={t(`location.buttonLabels.${accessAction}`)}
+              onPress={runAccessAction}
             />
           )}
         </View>

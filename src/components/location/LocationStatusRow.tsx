@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 
 export function LocationStatusRow(): ReactElement {
   const t = useTranslation();
-  const { status, remedy, applyRemedy } = useLocationStatus();
+  const { status, accessAction, runAccessAction } = useLocationStatus();
   useAccessRefreshOnFocus();
   return (
     <ListRow
@@ -16,10 +16,10 @@ export function LocationStatusRow(): ReactElement {
       leading={<Icon name="location-outline" size={22} />}
       trailing={
         <Text variant="label" color="accent">
-          {t(`location.actions.${remedy}`)}
+          {t(`location.actions.${accessAction}`)}
         </Text>
       }
-      onPress={applyRemedy}
+      onPress={runAccessAction}
     />
   );
 }

@@ -34,7 +34,7 @@ export const location = {
     servicesOff: 'Location services are off on this phone.',
   },
   actions: { allow: 'Allow', turnOn: 'Turn on', settings: 'Settings' },
-  remedies: { allow: 'Allow location', turnOn: 'Turn on location', settings: 'Open Settings' },
+  buttonLabels: { allow: 'Allow location', turnOn: 'Turn on location', settings: 'Open Settings' },
   promptsPaused: 'Nearby prompts are paused',
   notFound: {
     title: 'Couldn’t find your position',

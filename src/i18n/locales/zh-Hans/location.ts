@@ -34,7 +34,7 @@ export const location = {
     servicesOff: '这部手机的定位服务已关闭。',
   },
   actions: { allow: '允许', turnOn: '开启', settings: '设置' },
-  remedies: { allow: '允许定位', turnOn: '开启定位', settings: '打开设置' },
+  buttonLabels: { allow: '允许定位', turnOn: '开启定位', settings: '打开设置' },
   promptsPaused: '附近提醒已暂停',
   notFound: { title: '未能获取你的位置', body: '记录已保存。请到室外再设置一次位置。' },
   near: '你在%{name}附近',
