@@ -1,3 +1,4 @@
+import { capitalize } from '../../domain/capitalize';
 import { countDaysBetween, toLocalDate } from '../../domain/localDate';
 import type { Pickup } from '../../domain/records';
 import { useToday } from '../../hooks/useClock';
@@ -21,5 +22,5 @@ export function usePickupCaption({ carrier, createdAt, collectedAt, lat }: Picku
   }
 
   const state = describeState();
-  return joinDetails(carrier, carrier ? state : state.charAt(0).toUpperCase() + state.slice(1));
+  return joinDetails(carrier, carrier ? state : capitalize(state));
 }

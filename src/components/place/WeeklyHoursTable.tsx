@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { addDaysToDate, getWeekdayIndex } from '../../domain/localDate';
@@ -11,18 +12,14 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { useHoursText } from './useHoursText';
 
-const DAYS_PER_WEEK = 7;
-
 export function WeeklyHoursTable({ hours }: { hours: WeeklyHours }): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const { formatDate } = useFormatter();
   const { describeRanges } = useHoursText();
   const firstWeekdayIndex = useDevice((state) => state.region.firstWeekdayIndex);
-  const todayOffset = (getWeekdayIndex(today) - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const dates = Array.from({ length: DAYS_PER_WEEK }, (_, offset) =>
-    addDaysToDate(today, offset - todayOffset),
-  );
+  const todayOffset = (getWeekdayIndex(today) - firstWeekdayIndex + daysInWeek) % daysInWeek;
+  const dates = Array.from({ length: daysInWeek }, (_, offset) => addDaysToDate(today, offset - todayOffset));
 
   return (
     <Card style={styles.card}>

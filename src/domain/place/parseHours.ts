@@ -1,4 +1,6 @@
 import { listMatches } from '@snapdue/common/listMatches';
+import { listWeekdayRange } from '../listWeekdayRange';
+import { convertTo24Hour } from './convertTo24Hour';
 import { SYNONYMS, WEEKDAY_NAMES } from './hoursWords';
 
 /** "HH:mm". `closesAt` can be "24:00", or earlier than `opensAt` for hours that pass midnight. */
@@ -11,34 +13,32 @@ export interface TimeRange {
 export type WeeklyHours = Map<number, TimeRange[]>;
 
 const MAX_TEXT_LENGTH = 500;
-const DAYS_PER_WEEK = WEEKDAY_NAMES.length;
 
 const DAY = `(?:${WEEKDAY_NAMES.flat().join('|')})`;
 const DAY_RANGE = `${DAY}(?:-${DAY})?`;
+const DAY_LIST = `${DAY_RANGE}(?:,${DAY_RANGE})*`;
 const TIME = '(?:(?:[01]?\\d|2[0-3]):[0-5]\\d|24:00)';
 const TIME_RANGE = `${TIME}-${TIME}`;
 
 // mon-wed,fri09:00-12:00,14:00-18:00
-const ENTRY = new RegExp(
-  `(${DAY_RANGE}(?:,${DAY_RANGE})*):?(closed|${TIME_RANGE}(?:,?${TIME_RANGE})*)[;,.。]*`,
-  'g',
-);
+const ENTRY = new RegExp(`(${DAY_LIST}):?(closed|${TIME_RANGE}(?:,?${TIME_RANGE})*)[;,.。]*`, 'g');
 const TIME_RANGES = new RegExp(`(${TIME})-(${TIME})`, 'g');
+// "closedonsun" in "mon-sat09:00-17:00,closedonsun"
+const DAYS_AFTER_CLOSED = new RegExp(`(?<=^|[\\d;,.])closed(?:on)?(${DAY_LIST})(?=$|[;.])`, 'g');
 
 function normalizeText(text: string): string {
-  return SYNONYMS.reduce(
+  const canonicalText = SYNONYMS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.normalize('NFKC').toLowerCase(),
-  ).replace(/\s+/g, '');
+  );
+  return convertTo24Hour(canonicalText).replace(/\s+/g, '').replace(DAYS_AFTER_CLOSED, '$1closed');
 }
 
-/** A range can wrap past Sunday, as "fri-mon" does. */
 function listWeekdayIndexes(dayRange: string): number[] {
   const [first = 0, last = first] = dayRange
     .split('-')
     .map((name) => WEEKDAY_NAMES.findIndex((names) => names.includes(name)));
-  const dayCount = ((last - first + DAYS_PER_WEEK) % DAYS_PER_WEEK) + 1;
-  return Array.from({ length: dayCount }, (_, offset) => (first + offset) % DAYS_PER_WEEK);
+  return listWeekdayRange(first, last);
 }
 
 /** Returns undefined for "9:00-5:00", whose closing time is probably on the 12-hour clock. */
@@ -53,7 +53,7 @@ function parseTimeRanges(text: string): TimeRange[] | undefined {
 }
 
 /**
- * Parses "Mon–Fri 09:00–18:30; Sat 10:00–14:00; Sun closed". Returns undefined unless all of `text` is
+ * Parses "Mon–Fri 09:00–18:30; Sat 10am–2pm; Sun closed". Returns undefined unless all of `text` is
  * understood, since the rest could be an exception such as "except holidays".
  */
 export function parseHours(text: string): WeeklyHours | undefined {

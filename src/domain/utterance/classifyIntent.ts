@@ -1,4 +1,11 @@
 import {
+  ASSISTANT_COMMANDS,
+  ASSISTANT_OPENER,
+  OBJECT_BOUNDARY,
+  OWN_TASK_MARKER,
+  VERB_PARTICLE,
+} from './keywords/assistantWords';
+import {
   CANCEL_WORD,
   COPULA,
   MANAGE_SUFFIX,
@@ -11,6 +18,7 @@ import {
   QUESTION_OPENER,
   QUESTION_WORD,
   REMARK,
+  TASK_VERB,
   TIMER_ADJUSTMENT,
   WITHDRAWAL,
 } from './keywords/nonRequestWords';
@@ -26,7 +34,7 @@ import {
   TIMER_NOUN,
   WAKE_REQUEST,
 } from './keywords/requestWords';
-import { compilePhrase, MASK, stripAffixes } from './patterns';
+import { CLAUSE_END, compilePhrase, MASK, stripAffixes } from './patterns';
 
 /** `implicit` names a task or an event with no request words: "dentist on friday". */
 export type Intent = 'timer' | 'alarm' | 'reminder' | 'implicit' | 'nonRequest';
@@ -61,6 +69,16 @@ const PAST_OR_OPINION = compilePhrase(`^(?=i |we )${REMARK}|went off`);
 const CONVERSATION = compilePhrase(
   `^${OTHER_OPENER}|${OTHER_TOPIC}|${REMARK}|${COPULA} (?!${PLAN_COMPLEMENT}(?!\\w))\\S+`,
 );
+const TASK = compilePhrase(`^(?:${MASK},? )*${TASK_VERB}`);
+const OBJECT_MODIFIERS = `(?:(?!${OBJECT_BOUNDARY} )[\\w'-]+ ){0,4}`;
+// The object is the last word of its phrase: "book a car", but not "book a car service".
+const OBJECT_END = `(?:${CLAUSE_END}|(?= (?:${OBJECT_BOUNDARY}|${VERB_PARTICLE})\\b))`;
+const VERB_OBJECT_PAIRS = ASSISTANT_COMMANDS.map(([verb, object]) => `${verb} ${OBJECT_MODIFIERS}${object}`);
+// "book a cheap flight", "turn off the kitchen lights"
+const ASSISTANT_COMMAND = compilePhrase(
+  `^(?:${MASK},? )*(?:${ASSISTANT_OPENER}|(?:${VERB_OBJECT_PAIRS.join('|')})${OBJECT_END})`,
+);
+const OWN_TASK = compilePhrase(OWN_TASK_MARKER);
 
 function findMarkedIntent(command: string): Intent | undefined {
   const markers = INTENT_MARKERS.map(([intent, regex]) => ({ intent, index: command.search(regex) }));
@@ -92,8 +110,10 @@ export function classifyIntent(maskedText: string): Intent {
   if (isNonRequest(command)) {
     return 'nonRequest';
   }
-  const isConversation = CONVERSATION.test(command) || (command === maskedText && command.endsWith('?'));
-  const unmarkedIntent = isConversation ? 'nonRequest' : 'implicit';
+  const isConversation =
+    (CONVERSATION.test(command) && !TASK.test(command)) || (command === maskedText && command.endsWith('?'));
+  const isAssistantCommand = ASSISTANT_COMMAND.test(command) && !OWN_TASK.test(maskedText);
+  const unmarkedIntent = isConversation || isAssistantCommand ? 'nonRequest' : 'implicit';
   return (
     findMarkedIntent(command) ??
     (CREATE.test(command) || CALENDAR_COMMAND.test(command) ? 'reminder' : unmarkedIntent)

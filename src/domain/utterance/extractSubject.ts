@@ -1,3 +1,4 @@
+import { capitalize } from '../capitalize';
 import {
   CALENDAR_NOUN,
   CALENDAR_OBJECT_VERB,
@@ -40,9 +41,9 @@ const LABEL_EDGE = compilePhrase(
   `^(?:${COURTESY}|${OBLIGATION}|${TIMER_FILLER})|(?:${CLOSING_COURTESY}|${TIMER_FILLER})$`,
 );
 
-function capitalize(text: string): string {
+function formatTitle(text: string): string {
   // "iPhone" keeps its own capitals.
-  return /^.[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+  return /^.[A-Z]/.test(text) ? text : capitalize(text);
 }
 
 function splitClauses(text: string): string[] {
@@ -71,7 +72,7 @@ export function extractSubject(maskedText: string): string {
   const remindMatch = REMIND.exec(maskedText);
   const textBefore = maskedText.slice(0, remindMatch?.index);
   const textAfter = remindMatch ? maskedText.slice(remindMatch.index + remindMatch[0].length) : '';
-  return capitalize(
+  return formatTitle(
     joinClauses(textAfter.replace(CALENDAR, MASK)) || joinClauses(removeRequestWords(textBefore)),
   );
 }
@@ -81,5 +82,5 @@ export function extractTimerLabel(maskedText: string): string {
   const clauses = splitClauses(maskedText.replace(TIMER, MASK)).map((clause) =>
     stripAffixes(clause, LABEL_EDGE),
   );
-  return capitalize(clauses.filter(Boolean).join(' '));
+  return formatTitle(clauses.filter(Boolean).join(' '));
 }

@@ -19,6 +19,12 @@ function maskPhrases(text: string, phrases: TimingPhrase[]): string {
   return maskRanges(text, phrases).replace(MASK_RUN, MASK);
 }
 
+/** Leaves a leading "to" unmasked, because "move it to 5" changes an item and "move it at 5" is a task. */
+function excludeLeadingTo(phrase: TimingPhrase, text: string): TimingPhrase {
+  const preposition = /^to /i.exec(text.slice(phrase.start))?.[0] ?? '';
+  return { ...phrase, start: phrase.start + preposition.length };
+}
+
 function findCountdownPhrase(
   phrases: TimingPhrase[],
   intent: Intent,
@@ -50,7 +56,10 @@ function selectCountdown(phrase: TimingPhrase, phraseCount: number): TimingSelec
 export function interpretUtterance(text: string, now: Date, locale: string): Interpretation {
   const normalized = normalizeText(text.length > MAX_UTTERANCE_LENGTH ? '' : text);
   const phrases = scanTimingPhrases(normalized.text, now, locale);
-  const fullyMaskedText = maskPhrases(normalized.text, phrases);
+  const fullyMaskedText = maskPhrases(
+    normalized.text,
+    phrases.map((phrase) => excludeLeadingTo(phrase, normalized.text)),
+  );
   const intent = classifyIntent(fullyMaskedText);
   const countdownPhrase = findCountdownPhrase(phrases, intent, fullyMaskedText);
   const selection = countdownPhrase

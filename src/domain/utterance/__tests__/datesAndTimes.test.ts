@@ -148,3 +148,17 @@ describe('times', () => {
     expect([item.date, item.time]).toEqual(['2027-03-10', undefined]);
   });
 });
+
+describe('a typed "a" or "p" after a number', () => {
+  it.each([
+    ['call mum tmrw 6p', '18:00'],
+    ['call mum at 6a', '06:00'],
+    ['call mum 7:15p', '19:15'],
+  ])('is am or pm in "%s"', (text, time) => {
+    expect(parse(text)).toMatchObject({ title: 'Call mum', time, uncertainFields: [] });
+  });
+
+  it('stays in the title when nothing marks the number as a time', () => {
+    expect(parse('view flat 10a tomorrow').title).toBe('View flat 10a');
+  });
+});

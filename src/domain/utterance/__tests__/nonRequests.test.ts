@@ -17,6 +17,8 @@ describe('text that creates nothing', () => {
   it.each([
     'please turn off my 7am alarm',
     'move the dentist to friday',
+    'move the dentist to 4 pm',
+    'push lunch on friday to 2',
     'add 5 minutes to the timer',
     'take pottery on friday off the calendar',
     "don't remind me tomorrow at 5",
@@ -35,6 +37,36 @@ describe('text that creates nothing', () => {
     'play some jazz at 5',
   ])('rejects the remark "%s"', (text) => {
     expect(parse(text)).toEqual({ kind: 'none', uncertainFields: [] });
+  });
+
+  it.each([
+    'book a cheap flight to oslo on friday',
+    "i'd like to reserve a table for two tonight",
+    'get me an uber at 5',
+    'i need a cab in 20 minutes',
+    'order a large pizza for 7 pm',
+    'turn the porch lights off in 5 minutes',
+    'at 6 pm set the thermostat to 70',
+    'run the fan for 20 minutes',
+    'put on some music for an hour',
+  ])('rejects "%s", a command for a general assistant', (text) => {
+    expect(parse(text)).toEqual({ kind: 'none', uncertainFields: [] });
+  });
+
+  it.each([
+    'remind me to book a flight on friday',
+    'i have to book a flight on friday',
+    'book club on thursday',
+    'book a dentist appointment tomorrow',
+    'book a car service on friday',
+    'order coffee beans on friday',
+    'find a gift for the train fan tomorrow',
+    'taxi to the airport tomorrow at 6 am',
+    'play rehearsal on friday',
+    'buy rain boots tomorrow',
+    'on friday print the recipe',
+  ])('accepts the task "%s", which shares words with such a command', (text) => {
+    expect(parse(text).kind).toBe('reminder');
   });
 
   it.each([
@@ -58,6 +90,10 @@ describe('text that creates nothing', () => {
   it.each([
     'do the dishes at 5',
     'change the sheets on sunday',
+    'change the sheets on sunday at 9',
+    'move the car at 8 am tomorrow',
+    'status report due friday',
+    'resume due friday',
     'check the oven in 10 minutes',
     'add friday to my calendar as sports day',
   ])('accepts the task "%s", which opens like a question or a change', (text) => {

@@ -20,7 +20,8 @@ export const QUERY_PHRASE = matchAny(`
   give me (?:my|the|an?) (?:${MASK} )?(?:schedule|agenda|calendar|list|rundown|summary|details),
   list of (?:\\w+ )?(?:alarms|events), ^(?:my|the) (?:${MASK} )?(?:alarm|timer|reminder) (?:is|was),
   wonder(?:ing)?, (?:check|see|confirm|verify|know) (?:if|whether|that), (?:do|did|have|will|am) i,
-  (?:is|are) there, how (?:long|much|many), what(?:'s| is| are| time), status, remaining, left (?:on|in),
+  (?:is|are) there, how (?:long|much|many), what(?:'s| is| are| time), status(?! (?:report|meeting|call)),
+  remaining, left (?:on|in),
   time left, ${MASK} left,
   (?:any|all|my|the|upcoming|pending) (?:\\w+ )?(?:alarms|timers|events|meetings|appointments|plans),
   (?<!\\b(?:to|in|on) (?:my |the )?)reminders, ^(?:alarms|timers|events|meetings|appointments),
@@ -40,10 +41,10 @@ export const WITHDRAWAL = matchAny(`
 export const CANCEL_WORD = matchAny(`
   cancel(?:l?ed|ling)?(?! .*(?:subscription|trial|membership)), deleted?, removed?, erased?,
   reschedul(?:e|ed), postponed?, snooze, dismiss, disable, deactivate, unschedule, unset, undo,
-  (?:un)?pause, ^resume, call(?:ed)? off, ^get rid of, ^scrap,
+  (?:un)?pause, ^resume(?! due), call(?:ed)? off, ^get rid of, ^scrap,
   ^(?:clear|wipe|free up|empty) (?:out |all )?(?:of |my )?${MASK},
   (?:off|from|out of) (?:of )?(?:my|the) (?:\\w+ )?(?:calendar|schedule|agenda|diary|reminders?|list),
-  ^(?:move|push|change|shift|switch|bump|delay)\\b.*(?:\\b(?:to|back|forward|up) ${MASK}|${MASK} ${MASK})
+  ^(?:move|push|change|shift|switch|bump|delay)\\b.*\\b(?:to|back|forward|up) ${MASK}
 `);
 
 /** Acts on an existing item only when its object is one: "change the alarm", but not "change the sheets". */
@@ -70,14 +71,14 @@ export const TIMER_ADJUSTMENT = matchAny(
 
 /** Opens a command for a general voice assistant, or small talk. */
 export const OTHER_OPENER = matchAny(`
-  play(?! (?:tennis|golf|football|soccer|basketball|squash|cards|with|date)), show(?! the \\w+ to), search,
+  play(?! (?:tennis|golf|football|soccer|basketball|squash|cards|with|date|group|practice|rehearsal)),
+  show(?! the \\w+ to), search,
   google, look up, find (?:me|out), navigate, translate, define, convert, calculate, recommend, suggest,
   explain, describe, display, dim, brighten, rewind, fast forward, skip, go back, shuffle,
   give me (?!${MASK})\\w+, wait, hold on, hang on, just, see you, talk to you,
   good(?! ${MASK} \\w)(?:bye)?, bye, happy(?! hour), have a (?:good|nice|great), thanks?, sorry, maybe,
   not, nothing, no, testing, (?:i'll |i will )?be (?:back|there|right),
-  (?:turn|switch) (?:on |off |up |down )?(?:\\w+ ){0,3}(?:lights?|lamp|music|radio|tv), you(?:'re)?,
-  (?:he|she|they)(?:'s|'re),
+  you(?:'re)?, (?:he|she|they)(?:'s|'re),
   (?:it|that|this)(?:'s| is| was| will| takes| looks| feels)(?! \\w+'s| my| time), it'll
 `);
 
@@ -85,6 +86,11 @@ export const OTHER_TOPIC = matchAny(`
   weather, forecast, temperature, (?:rain|snow)(?:ing|y)?, sunny, traffic, headlines, horoscope, joke,
   volume, brightness, stock price, exchange rate, directions, news, recipes?, near me, nearby, playing,
   ago, already, usually, always, ${MASK} (?:long|away|late|old)
+`);
+
+/** Opens a task, whatever topic follows: "buy rain boots". */
+export const TASK_VERB = matchAny(`
+  buy, pick up, drop off, collect, print, pay, renew, return, pack, shovel, clean, wash, fix, install, submit
 `);
 
 const PAST_VERB = matchAny(`

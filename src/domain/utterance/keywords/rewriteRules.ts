@@ -31,6 +31,7 @@ const PUNCTUATION_RULES: RewriteRule[] = [
 
 const SPELLINGS: [variants: string, replacement: string][] = [
   ['tmrw?|tmw|tomm?orr?ow|to morrow|2morrow', 'tomorrow'],
+  ['nxt', 'next'],
   ['tonite|to night', 'tonight'],
   ['mid[ -]?day', 'noon'],
   ['after noon', 'afternoon'],
@@ -48,6 +49,13 @@ const SPELLINGS: [variants: string, replacement: string][] = [
   // Without a date word or a time beside them, "sat" and "sun" are ordinary words.
   ['sat(?:(?<=\\b(?:on|this|next|every|by) sat)|(?= (?:at )?\\d))', 'saturday'],
   ['sun(?:(?<=\\b(?:on|this|next|every|by) sun)|(?= (?:at )?\\d))', 'sunday'],
+];
+
+// "at 6" in "at 6p". Without such a word or minutes, "10a" is a seat or a house number.
+const TYPED_CLOCK = `(?:(?:\\b(?:at|${DAY}) |@ ?)\\d\\d?|\\d:\\d\\d)`;
+const MERIDIEM_LETTER_RULES: RewriteRule[] = [
+  { regex: new RegExp(`a\\b(?<=${TYPED_CLOCK}a)`, 'gi'), replacement: 'am' },
+  { regex: new RegExp(`p\\b(?<=${TYPED_CLOCK}p)`, 'gi'), replacement: 'pm' },
 ];
 
 const NUMBER_HOMOPHONES: [homophones: string, replacement: string][] = [
@@ -112,6 +120,7 @@ const NOISE_RULES = [
 export const REWRITE_RULES: RewriteRule[] = [
   ...PUNCTUATION_RULES,
   ...SPELLINGS.map(compileRule),
+  ...MERIDIEM_LETTER_RULES,
   ...NUMBER_HOMOPHONES.map(compileNumberRule),
   ...WORD_HOMOPHONES.map(compileRule),
   ...NOISE_RULES,

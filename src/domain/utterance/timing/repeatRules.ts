@@ -1,6 +1,7 @@
 import type { Repeat } from '@snapdue/common/fields';
 import { parseNumber } from '@snapdue/common/numberWords';
 import { addDays } from 'date-fns/addDays';
+import { listWeekdayRange } from '../../listWeekdayRange';
 import { CARDINAL, DAY_PART, MONTH, ORDINAL, WEEKDAY, WEEKDAY_NAMES } from '../keywords/calendarWords';
 import { compilePhrase, matchAny } from '../patterns';
 import { findDayOfMonth } from './dateRules';
@@ -61,10 +62,8 @@ function readWeekdayList({ weekdayList = '', interval }: Groups): TimingReading 
 }
 
 function readWeekdayRange({ first = '', last = '' }: Groups): TimingReading {
-  const firstIndex = WEEKDAY_NAMES.indexOf(first);
-  const dayCount = ((WEEKDAY_NAMES.indexOf(last) - firstIndex + 7) % 7) + 1;
-  const weekdays = Array.from({ length: dayCount }, (_, offset) => (firstIndex + offset) % 7);
-  return readWeekdays(weekdays, dayCount === 7);
+  const weekdays = listWeekdayRange(WEEKDAY_NAMES.indexOf(first), WEEKDAY_NAMES.indexOf(last));
+  return readWeekdays(weekdays, weekdays.length === WEEKDAY_NAMES.length);
 }
 
 function readWeekdayOfMonth({ position = '', weekday }: Groups, { today }: TimingContext): TimingReading {

@@ -4,6 +4,7 @@ import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { setMinutes } from 'date-fns/setMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
+import { formatMinuteOfDay, MINUTES_PER_DAY } from '../../minuteOfDay';
 import { findDayOfMonth } from './dateRules';
 import { resolveTime, type TimeContext } from './resolveTime';
 import type { Timing, UncertainField } from './Timing';
@@ -13,7 +14,6 @@ interface Schedule {
   uncertainFields: UncertainField[];
 }
 
-const MINUTES_PER_DAY = 24 * 60;
 const DATE_FORMAT = 'yyyy-MM-dd';
 
 /** Lists the days that the timing can mean, earliest first. */
@@ -32,12 +32,6 @@ function listCandidateDays({ date, dateCycle, weekdays, repeat, clock }: Timing,
     return [date, findDayOfMonth(date.getDate(), addDays(date, 1))];
   }
   return repeat === 'daily' ? [date, addDays(date, 1)] : [date];
-}
-
-// Formatted from the number, because a Date cannot hold a time that daylight saving skips.
-function formatTime(minuteOfDay: number): string {
-  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
 
 function formatRepeatUntil({ repeatUntil, repeatDayCount }: Timing, firstDay: Date): string | undefined {
@@ -69,7 +63,7 @@ export function resolveSchedule(timing: Timing, context: TimeContext): Schedule 
   return {
     fields: {
       date: lightFormat(firstDay, DATE_FORMAT),
-      ...(time && { time: formatTime(dueMinute - dayOffset * MINUTES_PER_DAY) }),
+      ...(time && { time: formatMinuteOfDay(dueMinute - dayOffset * MINUTES_PER_DAY) }),
       repeat: timing.repeat ?? 'none',
       ...(repeatUntil && { repeatUntil }),
     },

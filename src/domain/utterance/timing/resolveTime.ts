@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { MINUTES_PER_DAY, MINUTES_PER_HALF_DAY } from '../../minuteOfDay';
 import { AFTERNOON_SUBJECT, MORNING_SUBJECT } from '../keywords/subjectWords';
 import { compilePhrase } from '../patterns';
 import type { Clock, DayPart, Timing } from './Timing';
@@ -15,7 +16,6 @@ export interface TimeContext {
   isAlarm: boolean;
 }
 
-const MINUTES_PER_HALF_DAY = 12 * 60;
 const DEFAULT_HOURS: Record<DayPart, number> = { morning: 9, afternoon: 15, evening: 18, night: 20 };
 /** With no other clue, an earlier hour is read as pm. */
 const FIRST_MORNING_HOUR = { alarm: 4, task: 7 };
@@ -51,7 +51,7 @@ function resolveClock(clock: Clock, timing: Timing, context: TimeContext): Resol
   const { hour, minute, is24Hour } = clock;
   const amMinuteOfDay = (hour % 12) * 60 + minute;
   if (timing.dayPart === 'night' && (is24Hour ? hour : hour % 12) <= LAST_NIGHT_HOUR) {
-    return { minuteOfDay: amMinuteOfDay + 2 * MINUTES_PER_HALF_DAY, isUncertain: false };
+    return { minuteOfDay: amMinuteOfDay + MINUTES_PER_DAY, isUncertain: false };
   }
   if (is24Hour) {
     return { minuteOfDay: hour * 60 + minute, isUncertain: false };
