@@ -10,6 +10,8 @@ const MAX_STATUS_BAR_BOTTOM = 0.14;
 const MAX_STATUS_BAR_TEXT_HEIGHT = 0.065;
 // "9:41", "下午3:05", "12:30 PM 4G"
 const STATUS_BAR_CLOCK = /^(?:[上下中]午|晚上|凌晨|早上|傍晚)?\s?\d{1,2}:\d{2}(?![\d:]).{0,10}$/;
+// The space in "汉 口站": a two-character word is spread to the width of its longer neighbours.
+const SPACED_WORD = /(?<=^\p{Script=Han}) (?=\p{Script=Han}[站:]?$)/u;
 
 function normalizeText(text: string): string {
   return text
@@ -18,7 +20,8 @@ function normalizeText(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’]/g, "'")
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
+    .trim()
+    .replace(SPACED_WORD, '');
 }
 
 function removeStatusBar(lines: TextLine[], { width, height }: TextPage): TextLine[] {

@@ -31,6 +31,12 @@ const LAYOUTS: Record<string, string> = {
   'a news article': 'The council met on 3 March 2027 at 7pm and\nagreed to take the bus plan forward.',
   'a lock screen': '# 10:00\nWednesday 10 March',
   'a medicine box without directions or a date': 'Ibuprofen 200mg\n16 tablets\nKeep out of reach of children',
+  'a dated road notice': '# ROAD CLOSED\n04/15/2027',
+  'the end of a sale': 'SALE ENDS 03/31/2027',
+  'a dated Chinese notice': '停电通知\n2027年4月15日',
+  'an offer that expires': 'Offer expires 04/30/2027\n20% off shoes',
+  'an advert for tablet computers': 'Take one tablet home today!\nDaily deals on tablets',
+  "an app's list of collected parcels": '已取快递\n\n3-2-4410\n菜鸟驿站',
   'a business card': 'Dr. Lena Ortiz\nFamily Dentistry\nCall 555-0142 for an appointment',
 };
 

@@ -18,6 +18,8 @@ const ISSUE_EXPECTATION: DateExpectation = { minDays: -400, maxDays: 1, monthOnl
 // "Net 30", "payment is due within 15 days", "Terms: 14 days", "30天内付款"
 const PAYMENT_TERMS =
   /\bnet ?(\d{1,3})(?![\d.,])|(?:due|pay|payment|payable|terms)\D{0,24}?(\d{1,3}) ?days|(\d{1,3})[天日][内內](?:付|缴|繳|交|支付)/i;
+// "Pay $112.08 by ", a label that its amount interrupts
+const PAY_AMOUNT_BY = /\bpay\D{0,16}\d[\d.,]* ?(?:by|before) ?$/i;
 const DUE_ON_RECEIPT = /(?:due|payable) ?(?:on|upon) ?receipt/i;
 
 /** Finds the labelled due date, else the issue date plus the payment terms, else the only upcoming date. */
@@ -27,7 +29,12 @@ export function findDueDate(page: TextPage, context: CaptureContext): DueDate | 
   ).filter(({ certainty, hasYear, labelCost }) => certainty !== 'possible' || hasYear || labelCost < 1);
   const captureDate = getCaptureDate(context);
   const [issued] = [...filterByRole(dates, 'issued'), ...filterByRole(dates, 'generic')];
-  const dueDates = filterByRole(dates, 'due');
+  const dueDates = [
+    ...filterByRole(dates, 'due'),
+    ...dates
+      .filter(({ line, start }) => PAY_AMOUNT_BY.test(line.text.slice(0, start)))
+      .map((date) => ({ ...date, labelCost: 0 })),
+  ];
   const candidates = [
     ...dueDates,
     ...filterByRole(dates, 'collected').filter(({ date }) => date >= captureDate),

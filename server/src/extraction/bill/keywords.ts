@@ -4,6 +4,7 @@ import { parseKeywordList } from '../text/keywordList';
 export const BILL_KEYWORDS = parseKeywordList(`
   invoice, bill, billing, statement, amount due, balance, total due, payment, account number, account no, remit, payable,
   subtotal, charges, kwh, direct debit, autopay, council tax, premium, rent, tuition, penalty, fine, bpay,
+  owe, meter number, service address,
   账单, 缴费, 交费, 缴款, 应缴, 应付, 应还, 还款, 电费, 水费, 燃气, 物业, 话费, 户号, 金额, 违约金, 滞纳金, 付款
 `);
 
@@ -34,9 +35,15 @@ export const AMOUNT_LABELS = defineLabels({
     late fee, due after, amount paid, payment received, 最低还款, 上期, 违约金`,
 });
 
-/** A whole line of this text says that the bill is settled, unless it is the caption of an amount. */
+/** A whole line of this text says that the bill is settled. */
 export const PAID_STATUS =
   /^(?:status:? ?)?(?:paid|paid in full|paid with thanks|已支付|已付款|已缴费|已缴清|已结清|(?:缴费|支付|还款)成功)[.!]?$/i;
+
+/** The statuses that invoices also print as the caption of an amount. */
+export const PAID_CAPTION = /^(?:paid|已支付|已付款|已缴费)$/i;
+
+/** The receipt for an invoice repeats its due date. A bill's tear-off receipt is never at its top. */
+export const RECEIPT_HEADING = /^(?:.*\n)?(?:payment )?receipt(?:\n|$)/i;
 
 export const PAYEE_LABELS = parseKeywordList(
   'payable to, pay to, remit to, payee, 收款单位, 收费单位, 缴费单位, 收款方',
@@ -50,7 +57,8 @@ export const COMPANY_KEYWORDS = parseKeywordList(`
 /** Lines with these words are not the payee's name. */
 export const BILL_BOILERPLATE = parseKeywordList(`
   invoice, bill, billed, statement, account, total, amount, balance, due, date, payment, logo, page, from, to, description,
-  your, tax, qty, summary, charges, usage, customer, dear, hello, notice, terms, bank details, name of bank, 账单, 通知, 缴费, 金额, 户名, 地址
+  your, tax, qty, summary, charges, usage, customer, dear, hello, notice, terms, bank details, name of bank, address, phone,
+  账单, 通知, 缴费, 金额, 户名, 地址
 `);
 
 export const RECIPIENT_LABELS = parseKeywordList(

@@ -37,6 +37,8 @@ const MAX_CLOCK_HOUR = 23;
 const HOURS_AND_MINUTES = /\bh(?:ou)?rs?\b|\bh ?[:./]? ?m(?:in|m)?\b|^h$|\d ?h$|小时|时\s?分/im;
 const MINUTES_AND_SECONDS = /(?<!\d ?)\bsec(?:ond)?s?\b|\bmm? ?[:./] ?ss?\b|^m\ns$|^s\nm$|(?<!\d)秒/im;
 const MINUTES = /(?<!\d ?)\bmin(?:ute)?s?\b|^分钟?$/im;
+// "09:58 min"
+const TRAILING_MINUTES = /(?<=\d) ?min$/i;
 const CLOCK_CONTEXT = new RegExp(`^(?:[ap]\\.?m\\.?$|[上下]午|${WEEKDAY_PATTERN}(?![a-z]))`, 'im');
 
 function getMinutesUntil({ leading, trailing }: Pair, { captureMinutes }: Panel): number {
@@ -57,7 +59,7 @@ function findLeadingUnit(
 }
 
 function isClock(pair: Pair, display: Display, panel: Panel): boolean {
-  if (pair.leading > MAX_CLOCK_HOUR) return false;
+  if (pair.leading > MAX_CLOCK_HOUR || TRAILING_MINUTES.test(display.line.text)) return false;
   const minutesUntil = getMinutesUntil(pair, panel);
   const showsCaptureTime = Math.min(minutesUntil, HALF_DAY_MINUTES - minutesUntil) <= MAX_CLOCK_DRIFT_MINUTES;
   if (showsCaptureTime || CLOCK_CONTEXT.test(display.nearbyText)) return true;
@@ -106,8 +108,8 @@ function scoreDisplay({ value, label, isProminent, line }: Display, panel: Panel
   const hasDate = panel.text
     .split('\n')
     .some((text) => findDates(text).some(({ certainty }) => certainty !== 'possible'));
-  const isBareTime =
-    isTime && !/\p{L}{2}/u.test(line.text) && !label && !hasDate && !CLOCK_CONTEXT.test(panel.text);
+  const hasWord = /\p{L}{2}/u.test(line.text.replace(TRAILING_MINUTES, ''));
+  const isBareTime = isTime && !hasWord && !label && !hasDate && !CLOCK_CONTEXT.test(panel.text);
   return isBareTime && (isProminent || panel.wordCount >= 2) ? SCORES.bare : undefined;
 }
 

@@ -12,7 +12,8 @@ interface DateFormat {
   isDamaged: boolean;
 }
 
-const START = '(?<!\\d|\\d[:/.-])';
+// Not inside a number, but after the time in "12:45/07 AUG".
+const START = '(?:(?<!\\d|\\d[:/.-])|(?<=\\d:\\d\\d[/-]))';
 const CLOCK_TIME = '\\d{2}:\\d{2}';
 const NO_UNIT = '(?! ?(?:tab|cap|mg|ml|kg|oz\\b|g\\b))';
 // A clock time may follow without a space, because OCR often loses it.
@@ -136,6 +137,8 @@ export const DATE_FORMATS: DateFormat[] = [
     'possible',
     true,
   ),
+  // "15.0327"
+  defineFormat(`${START}${PAIR}\\.${PAIR}${PAIR}${END}`, ['dmy', 'mdy', 'ymd'], 'possible', true),
   // "03/15/202", cut off by the curve of a lid
   defineFormat(`${START}${PAIR}[/.-]${PAIR}[/.-]2(?:0\\d)?(?!\\d)`, ['dm', 'md'], 'probable', true),
   // "03.15" in the dairy stamp "03.15 A 09:11"

@@ -1,3 +1,4 @@
+import { getRegion } from '../text/formatText';
 import { parseKeywordList } from '../text/keywordList';
 import { hasKeyword } from '../text/keywords';
 import type { DateMatch } from './findDates';
@@ -18,7 +19,7 @@ const PRINTED_FORMATS: [DateOrder, readonly string[]][] = [
 const DAY_FIRST_TERMS = parseKeywordList('sort code, vat reg, abn, bpay, gstin, fssai, nhs, national rail');
 
 function getLocaleOrder(locale: string): DateOrder | undefined {
-  const region = /-([a-z]{2})(?:-|$)/i.exec(locale)?.[1]?.toUpperCase();
+  const region = getRegion(locale);
   if (region === undefined) return /^(?:zh|ja|ko)\b/i.test(locale) ? 'ymd' : undefined;
   if (MIXED_ORDER_REGIONS.includes(region)) return undefined;
   if (YEAR_FIRST_REGIONS.includes(region)) return 'ymd';

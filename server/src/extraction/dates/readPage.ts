@@ -7,7 +7,13 @@ import {
   type LabelSet,
   type Token,
 } from '../text/assignLabels';
-import { getHorizontalOverlap, getPageText, getVerticalOverlap, joinPhrases } from '../text/layout';
+import {
+  getHorizontalOverlap,
+  getPageText,
+  getVerticalOverlap,
+  joinPhrases,
+  listLinesBelow,
+} from '../text/layout';
 import { MONTH_PATTERN } from './calendarNames';
 import { getDateOrder } from './dateOrder';
 import { findDates } from './findDates';
@@ -46,6 +52,17 @@ function joinStackedDates(page: TextPage): TextPage {
         getHorizontalOverlap(box, line.box) > 0 && -getVerticalOverlap(box, line.box) < line.box.height,
     );
     return dayLine ? { ...line, text: `${dayLine.text} ${line.text}` } : line;
+  });
+  return { ...page, lines };
+}
+
+/** A narrow column prints "PM" below its time. */
+function joinStackedMeridiems(page: TextPage): TextPage {
+  const lines = page.lines.map((line) => {
+    const textBelow = /\d:\d\d$/.test(line.text) ? listLinesBelow(page, line.box)[0]?.text : undefined;
+    return textBelow && /^[ap]\.?m\.?$/i.test(textBelow)
+      ? { ...line, text: `${line.text} ${textBelow}` }
+      : line;
   });
   return { ...page, lines };
 }
@@ -89,7 +106,7 @@ export function readTimes<Role extends string>(
   ocrPage: TextPage,
   labelSet: LabelSet<Role>,
 ): PageTime<Role>[] {
-  const page = joinPhrases(ocrPage);
+  const page = joinStackedMeridiems(joinPhrases(ocrPage));
   return assignLabels(page, labelSet, findTokens(page, findTimes))
     .filter(isSupported)
     .map((token) => ({ ...token, isUncertain: isPoorlyRead(token) }));

@@ -28,6 +28,10 @@ const EXPIRY_KINDS: ExpiryKind[] = ['useBy', 'expires', 'bestBefore', 'sellBy'];
 /** What is left of a damaged "best before" label; also everyday words, so they need a date right after them. */
 const LABEL_FRAGMENTS = ['best', 'before'];
 const MONTH_END_LABELS = ['best before end', 'bbe', 'b.b.e'];
+const PRODUCTION_INITIAL = /^[MP](?=[:. ]{0,2}\d\d)/m;
+const EXPIRY_INITIAL = /^E(?=[:. ]{0,2}\d\d)/m;
+/** The end of the prescription, which need not be the medicine's own expiry. */
+const REFILL_LABEL = 'refills expire';
 const MAX_SHELF_DAYS = 6 * 365;
 const MAX_EXPIRED_DAYS = 180;
 const MAX_UNFLAGGED_EXPIRED_DAYS = 14;
@@ -85,6 +89,7 @@ function findLabelledExpiry(dates: PageDate<Role>[], context: CaptureContext): E
     isUncertain:
       later !== undefined ||
       labelled.isUncertain ||
+      labelled.keyword === REFILL_LABEL ||
       isLabelDistant(labelled) ||
       getDaysAfterCapture(date, context) < -MAX_UNFLAGGED_EXPIRED_DAYS,
   };
@@ -140,6 +145,18 @@ function findStampedExpiry(
   };
 }
 
+/** A letter alone is a label only on a stamp that has both: "M 12 2026" above "E 05 2028". */
+function expandInitials(ocrPage: TextPage): TextPage {
+  const page = joinPhrases(ocrPage);
+  const pageText = getPageText(page);
+  if (!PRODUCTION_INITIAL.test(pageText) || !EXPIRY_INITIAL.test(pageText)) return ocrPage;
+  const lines = page.lines.map((line) => ({
+    ...line,
+    text: line.text.replace(PRODUCTION_INITIAL, 'MFG').replace(EXPIRY_INITIAL, 'EXP'),
+  }));
+  return { ...page, lines };
+}
+
 /** Finds a package's expiry: a labelled date, else production date plus shelf life, else a bare stamp. */
 export function findExpiry(
   page: TextPage,
@@ -147,7 +164,7 @@ export function findExpiry(
   packageClass: PackageClass,
 ): Expiry | undefined {
   const shelfLives = findShelfLives(joinPhrases(page));
-  const dates = readDates(page, context, EXPIRY_LABELS, (label) =>
+  const dates = readDates(expandInitials(page), context, EXPIRY_LABELS, (label) =>
     getExpectation(label, packageClass, shelfLives.length > 0),
   );
   if (dates.length === 0) return undefined;

@@ -1,4 +1,4 @@
-import type { TextPage } from '../../ocr/TextLine';
+import type { TextLine, TextPage } from '../../ocr/TextLine';
 import { EXPIRY_LABELS } from '../expiry/keywords';
 import { findLabelledName, listHeadings, tidyName } from '../text/headings';
 import { parseKeywordList } from '../text/keywordList';
@@ -10,11 +10,19 @@ const NAME_LABELS = parseKeywordList('product name, 产品名称, 食品名称, 
 const SMALL_PRINT_KEYWORDS = [
   ...PACKAGING_KEYWORDS.filter((keyword) => !['organic', 'fat', '口味'].includes(keyword)),
   ...EXPIRY_LABELS.keywords,
-  ...parseKeywordList('contains, may contain, store, distributed, see, price, 公司, 地址, 单价, 总价, 重量'),
+  ...parseKeywordList(
+    'contains, may contain, store, distributed, see, price, total fat, saturated, trans fat, 公司, 地址, 单价, 总价, 重量',
+  ),
 ];
 // "500g" and what follows it
 const QUANTITY = / ?\d[\d.]* ?(?:k?g|ml|l|oz|lb|克|毫升)(?![a-z]).*/i;
 const MAX_NAME_LENGTH = 40;
+/** Artwork, and text in a script that the OCR model lacks, is read as letters with less confidence. */
+const MIN_BRAND_CONFIDENCE = 0.95;
+
+function isBrand({ text, confidence }: TextLine): boolean {
+  return confidence >= MIN_BRAND_CONFIDENCE && !/[\d:]/.test(text);
+}
 
 /** Prefers the largest heading that names a food; the largest heading alone is often only the brand. */
 export function findProductName(page: TextPage): { name: string; isUncertain: boolean } | undefined {
@@ -24,7 +32,7 @@ export function findProductName(page: TextPage): { name: string; isUncertain: bo
     ({ text }) => !/,.*,|^[A-Z]*\d\w*$/.test(text),
   );
   const foodHeading = headings.find(({ text }) => hasKeyword(text, FOOD_NAMES));
-  const heading = foodHeading ?? headings.find(({ text }) => !/\d/.test(text));
+  const heading = foodHeading ?? headings.find(isBrand);
   if (!heading) return undefined;
   const block = joinWrappedLines(page.lines.filter((line) => headings.includes(line))).find(({ lines }) =>
     lines.includes(heading),

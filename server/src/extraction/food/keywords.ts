@@ -16,6 +16,6 @@ export const FOOD_NAMES = parseKeywordList(`
 export const PACKAGING_KEYWORDS = parseKeywordList(`
   ingredients, nutrition, nutritional, calories, kcal, serving, servings, energy, protein, fat, sugars, sodium,
   carbohydrate, refrigerated, refrigerate, keep frozen, keep cool, freezing, once opened, after opening, net wt, net weight,
-  pasteurized, pasteurised, allergy, allergens, organic, flavor, flavour, fssai,  recycle, grade a,
+  pasteurized, pasteurised, allergy, allergens, organic, flavor, flavour, fssai, recycle, grade a, shake well, safety button,
   配料, 营养成分, 净含量, 贮存, 储存, 冷藏, 冷冻, 食品, 食用, 能量, 蛋白质, 口味, 产地, 保质期, 保存期限, 赏味, 品名
 `);

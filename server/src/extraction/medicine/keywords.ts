@@ -1,11 +1,14 @@
 import { parseKeywordList } from '../text/keywordList';
 
-export const MEDICINE_KEYWORDS = parseKeywordList(`
-  tablet, tablets, tabs, tab, capsule, capsules, caps, cap, caplets, softgels, lozenges, oral suspension, oral solution,
+/** Dose forms that are also everyday words: a tablet computer, a coffee capsule, a baseball cap. */
+export const AMBIGUOUS_FORMS = parseKeywordList('tablet, tablets, tabs, tab, capsule, capsules, caps, cap');
+
+export const PHARMACY_KEYWORDS = parseKeywordList(`
+  caplets, softgel, softgels, supplement, lozenges, oral suspension, oral solution,
   cough, ointment, eye drops, inhaler, injection, puffs, dosage, dose, doses, physician, doctor, pharmacy, pharmacist,
   chemist, pharma, pharmaceuticals, laboratories, prescription, prescribed, rx, refills, refill, medicine, medicines,
   medication, drug, ndc, usp, ip, composition, excipients, active ingredient, reach of children, by mouth, schedule h,
-  each 5 ml, each ml, pain relief, hydrochloride, external use,
+  each 5 ml, each ml, pain relief, hydrochloride, external use, syp, mfg lic,
   药品, 药物, 药名, 药房, 药店, 药业, 制药, 用药, 外用, 国药准字, 口服, 用法, 用量, 胶囊, 颗粒, 滴眼液, 软膏, 适应症, 功能主治, 不良反应, 禁忌, 处方, 医嘱, 服用
 `);
 
@@ -18,7 +21,8 @@ export const AS_REQUIRED_KEYWORDS = parseKeywordList(`
 /** Words that open dosing directions. */
 export const ADMINISTRATION_KEYWORDS = parseKeywordList(`
   take, taken, give, apply, inhale, instill, instil, inject, chew, dissolve, swallow, spray, sig, by mouth, directions,
-  once daily, once a day, twice, three times, four times, 口服, 服用, 用法, 外用, 滴眼, 冲服, 含服, 吸入, 每次, 一次, 每日, 一日,
+  once daily, once a day, twice, three times, four times, bid, tid, tds, qid, qds, q6h, q8h, q12h,
+  口服, 服用, 用法, 外用, 滴眼, 冲服, 含服, 吸入, 每次, 一次, 每日, 一日,
   每天, 每晚, 早晚, 睡前
 `);
 

@@ -62,8 +62,8 @@ const IRREGULAR_FREQUENCY =
 // "Do not take more than 8 in a day", "每日不超过4次"
 const LIMIT_CLAUSE =
   /daily (?:dos|value|intake|allowance)|(?:do ?not|don't|no more|more ?than|not to exceed|max(?:imum)?\b)[^.\n]{0,60}|[^,。;\n]{0,8}不[得可要]?超[过過][^,。;\n]{0,10}/gi;
-// "May refill as needed", "Call your doctor if needed"
-const NON_DOSE_CLAUSE = /(?:refills?|doctor|pharmacist):? ?(?:(?:as|if) needed|prn)|prn refills?/gi;
+// "May refill as needed", "Call your doctor if needed", "Refill 0 1 2 3 PRN"
+const NON_DOSE_CLAUSE = /(?:refills?|doctor|pharmacist)[:\d -]{0,16}(?:(?:as|if) needed|prn)|prn refills?/gi;
 // "1 tablet", "two puffs"; not the "10 tablets" of a pack size
 const DOSE_QUANTITY =
   /(?<![\d.])(?:[1-4]|\b(?:one|two|half)) ?(?:tab|cap|puff|drop|pill|sachet|spoon|morning|night|[片粒袋丸顆颗])/i;
@@ -78,8 +78,8 @@ const NUMERIC_COUNT =
 // "every 8 hours", "q12h", "每8小时"
 const INTERVAL = /(?:every|\bq|每隔?) ?(\d{1,2}|four|six|eight|twelve) ?(?:h(?:ou)?rs?|h\b|小[时時])/i;
 const INTERVAL_WORDS: Record<string, number> = { four: 4, six: 6, eight: 8, twelve: 12 };
-// "1-0-1": doses at morning, noon and night
-const DOSE_GRID = /(?<![\d-])([012]) ?- ?([012]) ?- ?([012])(?![\d-])/;
+// "1-0-1", "1+0+1": doses at morning, noon and night
+const DOSE_GRID = /(?<![\d-])([012]) ?[+-] ?([012]) ?[+-] ?([012])(?![\d-])/;
 // "for 7 days", "x 5 days", "连服5天"
 const COURSE =
   /(?:for|\bx|×|duration:?|连服|连用|連服|共|疗程|療程|服用|天[数數]:?) ?(?:the next |a total of )?([^,.。\n]{1,14})/gi;

@@ -36,7 +36,7 @@ export const RESTRICTION_WORDS = parseKeywordList(`
 /** Lines that state a rule, a contact or a greeting, and so are not the name of a place. */
 export const NON_NAME_WORDS = parseKeywordList(`
   please, thank you, thanks, sorry, we are, we're, come in, www, tel, phone, call, push, pull, no smoking, notice
-  pay here, lunch, dinner, breakfast, last entry, appointment, am, pm
+  pay here, lunch, dinner, breakfast, last entry, appointment, am, pm, est, established, location
   请, 谢谢, 电话, 地址, 温馨提示, 通知, 公告, 禁止, 停止, 欢迎光临
 `);
 

@@ -31,7 +31,9 @@ function readName(text: string): string | undefined {
 export function findPlaceName(lines: TextLine[]): { name: string; line: TextLine } | undefined {
   const [largest] = lines
     .flatMap((line, index) => {
-      const name = line.confidence >= MIN_CONFIDENCE ? readName(line.text) : undefined;
+      const isHeadingStart =
+        findKeyword(`${line.text} ${lines[index + 1]?.text ?? ''}`, HOURS_HEADINGS)?.start === 0;
+      const name = line.confidence >= MIN_CONFIDENCE && !isHeadingStart ? readName(line.text) : undefined;
       // "Harbour Cafe" is a name at the top of a sign or before a heading, and an amenity elsewhere.
       const isTitle = name !== line.text || (index === 0 && !/free|wi-?fi|免费/i.test(name));
       return name && (isTitle || listFeatures([line]).length === 0) ? [{ name: tidyName(name), line }] : [];

@@ -2,12 +2,13 @@ import type { TextPage } from '../../ocr/TextLine';
 import { findAmount } from '../bill/findAmount';
 import { findDueDate } from '../bill/findDueDate';
 import { findPayee } from '../bill/findPayee';
-import { BILL_KEYWORDS, PAID_STATUS } from '../bill/keywords';
+import { isMarkedPaid } from '../bill/isMarkedPaid';
+import { BILL_KEYWORDS, RECEIPT_HEADING } from '../bill/keywords';
 import { buildReminder } from '../buildReminder';
 import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage, truncateText } from '../text/formatText';
 import { countKeywords } from '../text/keywords';
-import { getPageText, groupRows } from '../text/layout';
+import { getPageText } from '../text/layout';
 
 const TITLE_FORMATS = {
   en: (payee = 'bill'): string => `Pay ${payee}`,
@@ -16,12 +17,6 @@ const TITLE_FORMATS = {
 /** Leaves room in the title for the amount. */
 const MAX_PAYEE_LENGTH = 38;
 
-function isMarkedPaid(page: TextPage): boolean {
-  return groupRows(page.lines).some(
-    ({ text, lines }) => !/\d\.\d\d/.test(text) && lines.some((line) => PAID_STATUS.test(line.text)),
-  );
-}
-
 /** Utility bills, invoices, card statements and payment reminders that are not yet paid. */
 export default function extractBill(page: TextPage, context: CaptureContext): SceneMatch | undefined {
   const pageText = getPageText(page);
@@ -29,8 +24,9 @@ export default function extractBill(page: TextPage, context: CaptureContext): Sc
   if ((keywordCount === 0 && !/due|pay/i.test(pageText)) || isMarkedPaid(page)) return undefined;
   const due = findDueDate(page, context);
   if (!due) return undefined;
-  const amount = findAmount(page);
+  const amount = findAmount(page, context.locale);
   if (amount?.isLabelledDue && amount.value === 0) return undefined;
+  if (!amount?.isLabelledDue && RECEIPT_HEADING.test(pageText)) return undefined;
   const evidenceCount = keywordCount + Number(amount !== undefined);
   if (evidenceCount === 0) return undefined;
   if (due.source === 'unlabelled' && (evidenceCount < 3 || /receipt/i.test(pageText))) return undefined;

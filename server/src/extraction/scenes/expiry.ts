@@ -2,10 +2,13 @@ import type { TextPage } from '../../ocr/TextLine';
 import { buildReminder } from '../buildReminder';
 import { classifyPackage } from '../expiry/classifyPackage';
 import { findExpiry, type Expiry, type ExpiryKind } from '../expiry/findExpiry';
+import { isNotice } from '../expiry/isNotice';
+import { BATCH_CAPTIONS } from '../expiry/keywords';
 import { findProductName } from '../food/findProductName';
 import { findDrugName } from '../medicine/findDrugName';
 import type { CaptureContext, SceneMatch } from '../Scene';
 import { getLanguage } from '../text/formatText';
+import { hasKeyword } from '../text/keywords';
 import { getPageText } from '../text/layout';
 
 const ENGLISH_PREFIXES: Record<ExpiryKind, string> = {
@@ -15,15 +18,13 @@ const ENGLISH_PREFIXES: Record<ExpiryKind, string> = {
   sellBy: 'Sell by',
 };
 const DEFAULT_NAMES = {
-  en: { food: 'Food', medicine: 'Medicine' },
-  zh: { food: '食品', medicine: '药品' },
+  en: { food: 'Food', medicine: 'Medicine', unknown: 'Item' },
+  zh: { food: '食品', medicine: '药品', unknown: '物品' },
 };
-/** Without vocabulary, a bare date is an expiry stamp only when little else is legible, as on a lid. */
-const MAX_BARE_STAMP_LINE_COUNT = 15;
 
-/** Food is rarely marked "EXP" with only a month and year, and medicine nearly always is. */
-function guessCategory({ kind, hasDay }: Expiry): 'food' | 'medicine' {
-  return kind === 'expires' && !hasDay ? 'medicine' : 'food';
+/** Food is rarely marked "EXP" with a batch caption or without a day, and medicine nearly always is. */
+function guessCategory({ kind, hasDay }: Expiry, pageText: string): 'food' | 'medicine' {
+  return kind === 'expires' && (!hasDay || hasKeyword(pageText, BATCH_CAPTIONS)) ? 'medicine' : 'food';
 }
 
 function getScore({ source }: Expiry, hasVocabulary: boolean): number {
@@ -34,25 +35,26 @@ function getScore({ source }: Expiry, hasVocabulary: boolean): number {
 
 /** The date by which food or a medicine must be used. */
 export default function extractExpiry(page: TextPage, context: CaptureContext): SceneMatch | undefined {
-  const packageClass = classifyPackage(getPageText(page));
+  const pageText = getPageText(page);
+  const packageClass = classifyPackage(pageText);
   if (packageClass === 'nonPerishable') return undefined;
   const expiry = findExpiry(page, context, packageClass);
   if (!expiry) return undefined;
   const hasVocabulary = packageClass !== 'unknown';
-  if (expiry.source === 'stamp' && !hasVocabulary && page.lines.length > MAX_BARE_STAMP_LINE_COUNT)
-    return undefined;
+  if (expiry.source === 'stamp' && !hasVocabulary && isNotice(page)) return undefined;
 
-  const category = hasVocabulary ? packageClass : guessCategory(expiry);
+  const category = hasVocabulary ? packageClass : guessCategory(expiry, pageText);
   const language = getLanguage(context.locale);
   const product = category === 'food' ? findProductName(page) : findDrugName(page);
-  const name = product?.name ?? DEFAULT_NAMES[language][category];
+  const isCategoryUncertain = !hasVocabulary && expiry.kind === 'expires';
+  const name = product?.name ?? DEFAULT_NAMES[language][isCategoryUncertain ? 'unknown' : category];
   const title = language === 'zh' ? `${name}到期` : `${ENGLISH_PREFIXES[expiry.kind]}: ${name}`;
   const item = buildReminder(
     { title, date: expiry.date, category },
     {
       title: product?.isUncertain,
       date: expiry.isUncertain,
-      category: !hasVocabulary && expiry.kind === 'expires',
+      category: isCategoryUncertain,
     },
   );
   return { items: [item], score: getScore(expiry, hasVocabulary) };

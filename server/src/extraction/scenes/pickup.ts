@@ -19,6 +19,9 @@ const GENERIC_POINT =
   /^(?:(?:菜鸟|妈妈|快递)?驿站|(?:代收|自提|快递|站|网)点|(?:快递|自提|智能)柜|门店|(?:parcel )?locker|store|shop)$/i;
 // "如已取件请忽略"
 const CONDITION = /(?:[如若]果?您?|\b(?:if|once|after|until|when) [\w ]{0,25})$/i;
+// "已取快递", the title of an app's history; a tab of that name shares its row with other tabs.
+const COLLECTED_LIST_HEADING =
+  /^(?:已取件?|collected |picked up )(?:快递|包裹|记录|parcels|packages)(?:\n|$)/i;
 
 // A station signs for a parcel before its owner collects it: "已签收…请及时到东门驿站领取"
 const COLLECTION_REQUEST = /请[^,。]{0,30}(?:领取|取件|取货|来取)/;
@@ -80,6 +83,7 @@ function buildItem(found: FoundCode, codes: FoundCode[], messages: Message[]): R
 export default function extractPickup(fullPage: TextPage): SceneMatch | undefined {
   const page = limitPage(fullPage);
   const messages = readMessages(page);
+  if (COLLECTED_LIST_HEADING.test(messages[0]?.text ?? '')) return undefined;
   const codes = findCodes(page, messages);
   const collectedMessages = messages.filter(isCollected);
   const collectedCodes = codes

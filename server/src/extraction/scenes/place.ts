@@ -55,7 +55,9 @@ function spansBusinessDay(token: ScheduleToken): boolean {
 
 function scoreHours(text: string, tokens: ScheduleToken[]): number | undefined {
   const documentWordCount = countKeywords(text, DOCUMENT_WORDS);
-  if (hasKeyword(text, HOURS_HEADINGS)) return documentWordCount < 2 ? SCORES.headedHours : undefined;
+  // Large headings wrap, and OCR boxes their words separately.
+  if (hasKeyword(text.replaceAll('\n', ' '), HOURS_HEADINGS))
+    return documentWordCount < 2 ? SCORES.headedHours : undefined;
 
   const dayTokens = tokens.filter((token) => token.type === 'days');
   const coversWeek = new Set(dayTokens.flatMap(({ days }) => days)).size >= MIN_WEEK_DAY_COUNT;

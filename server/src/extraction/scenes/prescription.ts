@@ -2,8 +2,8 @@ import type { RecognizedItem } from '@snapdue/common/recognition';
 import type { TextLine, TextPage } from '../../ocr/TextLine';
 import { buildReminder } from '../buildReminder';
 import { addToDate, getNextDateAtTime } from '../dates/localDates';
-import { classifyPackage } from '../expiry/classifyPackage';
-import { findDrugName, parseDrugName } from '../medicine/findDrugName';
+import { classifyPackage, countPharmacyEvidence } from '../expiry/classifyPackage';
+import { findDrugName, readDrugName, type DrugName } from '../medicine/findDrugName';
 import { AS_REQUIRED_KEYWORDS } from '../medicine/keywords';
 import { findDirectionsStarts, parseDirections, type Schedule } from '../medicine/parseDirections';
 import type { CaptureContext, SceneMatch } from '../Scene';
@@ -14,7 +14,7 @@ import { getHorizontalOverlap, getPageText, groupRows, type TextGroup } from '..
 import { splitBefore } from '../text/splitBefore';
 
 interface Prescription {
-  drug: ReturnType<typeof findDrugName>;
+  drug: DrugName | undefined;
   directions: string;
   schedule: Schedule;
 }
@@ -25,8 +25,22 @@ const TITLE_FORMATS = {
 };
 const DIRECTIONS_CONTINUATION = /day|daily|hours|week|morning|night|bedtime|food|meal|\d天|[饭餐]/i;
 const ADVICE = /^(?:take this|please|keep|do not|warning|space|may )/i;
+const DOSE_CONTINUATION =
+  'daily|once|twice|three|four|every|each|orally|at|with|before|after|in the|(?:a|per) day|[btq]i?ds?\\b|\\d';
+// "500 mg", "tablet twice"; not "Take one tablet home"
+const STRENGTH_OR_DOSE = new RegExp(
+  `\\d ?(?:mg|mcg|iu)|(?:tab|cap)(?:let|sule)?s?\\W{0,3}(?:to be taken\\s)?(?:${DOSE_CONTINUATION})`,
+  'i',
+);
 const MAX_DRUG_COUNT = 6;
 const MAX_DIRECTIONS_LINE_COUNT = 3;
+
+function isMedicineLabel(pageText: string): boolean {
+  return (
+    classifyPackage(pageText) === 'medicine' &&
+    (countPharmacyEvidence(pageText) > 0 || STRENGTH_OR_DOSE.test(pageText))
+  );
+}
 
 function hasDirections({ text }: TextLine): boolean {
   return findDirectionsStarts(text).length > 0;
@@ -58,19 +72,17 @@ function readPrescription(rows: TextGroup[], drug: Prescription['drug']): Prescr
 /** A doctor's prescription lists several drugs, each followed by its directions; a label has one. */
 function findPrescriptions(page: TextPage): Prescription[] {
   const rows = groupRows(page.lines.filter((line) => getFontSize(line) === line.box.height));
-  const sections = splitBefore(rows, ({ text }) => parseDrugName(text) !== undefined)
-    .map((sectionRows) => ({ rows: sectionRows, name: parseDrugName(sectionRows[0]?.text ?? '') }))
+  const sections = splitBefore(rows, (row) => readDrugName(row) !== undefined)
+    .map((sectionRows) => ({ rows: sectionRows, drug: sectionRows[0] && readDrugName(sectionRows[0]) }))
     .filter(
       (section) =>
         section.rows.some(hasDirections) || hasKeyword(joinRows(section.rows), AS_REQUIRED_KEYWORDS),
     );
-  const names = new Set(sections.flatMap(({ name }) => name ?? []));
+  const names = new Set(sections.flatMap(({ drug }) => drug?.name ?? []));
   if (names.size < 2) return readPrescription(rows, findDrugName(page));
   return sections
     .slice(0, MAX_DRUG_COUNT)
-    .flatMap(({ rows: sectionRows, name }) =>
-      name ? readPrescription(sectionRows, { name, isUncertain: false }) : [],
-    );
+    .flatMap(({ rows: sectionRows, drug }) => (drug ? readPrescription(sectionRows, drug) : []));
 }
 
 /** Each dose starts at its next occurrence and runs for the whole course, so no dose is lost or added. */
@@ -104,7 +116,7 @@ function buildDoseReminders(
 
 /** Dosing directions on a pharmacy label, a prescription or a medicine box. */
 export default function extractPrescription(page: TextPage, context: CaptureContext): SceneMatch | undefined {
-  if (classifyPackage(getPageText(page)) !== 'medicine') return undefined;
+  if (!isMedicineLabel(getPageText(page))) return undefined;
   const [firstItem, ...otherItems] = findPrescriptions(page).flatMap((prescription) =>
     buildDoseReminders(prescription, context),
   );

@@ -29,8 +29,8 @@ const CAPTIONS = {
 
 // "BA 117", "3U8881", "826"
 const LABELLED_NUMBER = /^(?:[A-Z]{1,3} ?|[A-Z]\d |\d[A-Z] ?)?\d{1,5}(?![\d:/.A-Za-z-])/;
-// "G1234次"
-const CHINESE_TRAIN_NUMBER = /(?<![A-Za-z\d])[GDCZTK]\d{1,4}(?=次| ?\p{Script=Han}{2,6}站|$)/mu;
+// "G1234次", "K1 068"
+const CHINESE_TRAIN_NUMBER = /(?<![A-Za-z\d])[GDCZTK]\d(?: ?\d){0,3}(?=次| ?\p{Script=Han}{2,6}站|$)/mu;
 // "MU 5101"
 const FLIGHT_NUMBER = /(?<![A-Za-z\d])(?:[A-Z]{2} ?|[3-9][A-Z])\d{2,4}(?![A-Za-z\d:/.])/;
 // "南站", "08:00开", "05车12A号"

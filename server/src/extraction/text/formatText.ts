@@ -9,6 +9,10 @@ export function getLanguage(locale: string): 'en' | 'zh' {
   return /^zh\b/i.test(locale) ? 'zh' : 'en';
 }
 
+export function getRegion(locale: string): string | undefined {
+  return /-([a-z]{2})(?:-|$)/i.exec(locale)?.[1]?.toUpperCase();
+}
+
 /** Joins wrapped lines: with a space, except next to a Chinese character or after a hyphen. */
 export function joinTexts(texts: string[]): string {
   return texts.reduce((joined, text) => {

@@ -22,7 +22,7 @@ const JOINED_ROUTES = [
   // "台北 06:30 左營 08:40"
   new RegExp(`^(${CHINESE_NAME}) ?_+ ?(${CHINESE_NAME}) ?_+$`, 'u'),
   // "北京南站 G123 上海虹桥站"
-  new RegExp(`(${CHINESE_NAME})(?: ?站)? ?[GDCZTKSY]?\\d{1,4}次? ?(${CHINESE_NAME})(?: ?站)?$`, 'u'),
+  new RegExp(`(${CHINESE_NAME})(?: ?站)? ?[GDCZTKSY]?\\d(?: ?\\d){0,3}次? ?(${CHINESE_NAME})(?: ?站)?$`, 'u'),
 ];
 // "北京-上海", "Leeds - York"
 const DASHED_ROUTE = new RegExp(`(${STOP_NAME})(?: - |(?<![a-z])-+)(${STOP_NAME})`, 'u');

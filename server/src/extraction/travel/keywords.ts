@@ -47,7 +47,7 @@ export const CARRIAGE_LABELS = parseKeywordList('coach, car, carriage, 车厢');
 
 /** Text with one of these words is a caption, not the name of a city or station. */
 export const CAPTION_KEYWORDS = parseKeywordList(`
-  from, to, date, time, flight, gate, seat, class, name, passenger, boarding, depart, departs, departure, arrive,
+  from, to, origin, destination, date, time, flight, gate, seat, class, name, passenger, boarding, depart, departs, departure, arrive,
   arrives, arrival, carrier, route, price, terminal, ticket, train, coach, pass, group, zone, welcome, subject, valid, prior, add, scan, tap,
   日期, 时间, 航班, 登机, 座位, 姓名, 舱位, 始发, 目的, 到达, 出发, 车次, 检票, 票
 `);

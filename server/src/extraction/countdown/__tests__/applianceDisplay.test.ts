@@ -34,6 +34,7 @@ const DISPLAYS = [
 
 // prettier-ignore
 const DOUBTFUL_DISPLAYS = [
+  ['a time with its unit and no appliance', '# 08:40 min', 520],
   ['a time with no words', '# 1:25', 5100],
   ['a padded time with no words', '# 04:30', 270],
   ['a label that gives no units', 'Time remaining\n# 0:45', 2700],

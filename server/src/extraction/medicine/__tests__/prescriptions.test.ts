@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { extractLayout } from '../../__tests__/buildPage';
+import { buildPage, extractLayout } from '../../__tests__/buildPage';
+import { extractItems } from '../../extractItems';
 
 const THREE_TIMES = ['08:00', '14:00', '20:00'];
 const TWO_TIMES = ['08:00', '20:00'];
@@ -136,4 +137,33 @@ it('flags the end of a tapering course', () => {
   );
 
   assert.deepEqual(uncertainFields, ['time', 'repeatUntil']);
+});
+
+it('reads directions that name no drug', () => {
+  assert.equal(listDoses('Take two tablets twice daily').length, 2);
+});
+
+it('does not take the refill choices of a prescription pad for "as needed"', () => {
+  assert.equal(listDoses('Atenolol 50mg - 1 tab BID\n\nREFILL 0 1 2 3 PRN').length, 2);
+});
+
+it('reads a dose grid that is written with plus signs', () => {
+  assert.equal(listDoses('Tab. Losartan 50mg\n1+0+1').length, 2);
+});
+
+it('separates brand names by their dose forms', () => {
+  const doses = listDoses('Syp Tussen 5 ml TDS\nSyp Febrol 3 ml SOS');
+
+  assert.deepEqual(
+    doses.map(({ title }) => title),
+    Array(3).fill('Take Tussen'),
+  );
+});
+
+it('flags a drug name that is faintly read', () => {
+  const page = buildPage('Ramipril 5mg\nTake one capsule daily', 0.88);
+
+  const { response } = extractItems(page, { locale: 'en-US', capturedAt: '2027-03-10T10:00' });
+
+  assert.deepEqual(response.uncertainFields, ['title', 'time']);
 });

@@ -106,3 +106,7 @@ describe('opening hours', () => {
     assert.equal(extractLayout('Leith Library opening hours\nMon-Sat 10-5').fields.name, 'Leith Library');
   });
 });
+
+it('does not take a wrapped heading for the name', () => {
+  assert.equal(extractLayout('# BUSINESS\n# HOURS\nMon-Fri 9am-5pm\nAlder Books').fields.name, 'Alder Books');
+});

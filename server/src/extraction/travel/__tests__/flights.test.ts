@@ -150,3 +150,46 @@ itReads(
   Departs 6:10 PM`,
   { date: '2027-03-10', time: '18:10', uncertainFields: ['date'] },
 );
+
+itReads(
+  'a date that follows its time after a slash',
+  'en-GB',
+  `
+  Boarding pass   Flight AF1681
+  Departure
+  09:35/21 APR`,
+  { date: '2027-04-21', time: '09:35' },
+);
+
+itReads(
+  'a meridiem below its time',
+  'en-US',
+  `
+  Boarding pass
+  Flight   Date     Departure
+  UA 442   14 Mar   8:20
+                    PM`,
+  { time: '20:20' },
+);
+
+itReads(
+  'a route below captions that are side by side',
+  'en-GB',
+  `
+  Boarding pass   Flight AY12   14 Mar 08:20
+  Origin   Destination
+  Oulu     Vaasa`,
+  { title: 'Flight AY12 Oulu → Vaasa' },
+);
+
+itReads(
+  'a destination below its caption, and not a distant column',
+  'en-GB',
+  `
+  Boarding pass   Flight AI12   14 Mar 08:20
+  From
+  Pune
+  To                                Extras
+  Kochi`,
+  { title: 'Flight AI12 Pune → Kochi' },
+);

@@ -175,3 +175,12 @@ itReads(
   'ANYTIME DAY S\nStart date   Route\n19-MCH-27    ANY PERMITTED',
   { date: '2027-03-19', category: 'travel', uncertainFields: ['time'] },
 );
+
+itReads(
+  'spaced station names and a split train number',
+  'zh-CN',
+  `
+  西 安站   K2 46   洛 阳站
+  2027年03月18日09:15开   05车012号`,
+  { title: '列车 K246 西安站 → 洛阳站' },
+);
