@@ -2,7 +2,7 @@ import { getDaysInMonth, isExists } from 'date-fns';
 import { parseMonth, parseWeekday, WEEKDAY_PATTERN } from './calendarNames';
 import { DATE_FORMATS, type FieldOrder } from './dateFormats';
 import { matchFormats, type Certainty, type Span } from './matchFormats';
-import { listSlashedZeroRepairs, repairConfusions } from './repairConfusions';
+import { listStampRepairs, repairConfusions } from './repairConfusions';
 
 /** One valid way to read a printed date. */
 export interface DateReading {
@@ -59,10 +59,10 @@ function isFullDate({ certainty, readings }: DateMatch): boolean {
   return certainty === 'certain' && readings.some(({ order }) => order.length === 3);
 }
 
-/** Replaces the matches that are only a part of a date whose slashed zeros were misread. */
-function repairSlashedZeros(text: string, matches: DateMatch[]): DateMatch[] {
+/** Replaces the matches that are only a part of a misread stamp's date. */
+function repairStamp(text: string, matches: DateMatch[]): DateMatch[] {
   if (matches.some(isFullDate)) return matches;
-  const repaired = listSlashedZeroRepairs(text).flatMap(matchDates).find(isFullDate);
+  const repaired = listStampRepairs(text).flatMap(matchDates).find(isFullDate);
   if (!repaired) return matches;
   return [
     ...matches.filter(({ start, end }) => end <= repaired.start || start >= repaired.end),
@@ -74,7 +74,7 @@ function repairSlashedZeros(text: string, matches: DateMatch[]): DateMatch[] {
 export function findDates(lineText: string): DateMatch[] {
   if (!/\d/.test(lineText)) return [];
   const text = repairConfusions(lineText);
-  return repairSlashedZeros(text, matchDates(text)).map((match) => ({
+  return repairStamp(text, matchDates(text)).map((match) => ({
     ...match,
     weekday: findWeekday(text, match),
   }));

@@ -68,9 +68,12 @@ export function repairConfusions(text: string): string {
 const IMPOSSIBLE_DIGIT = /(?<!\d)[89](?=\d(?!\d))|(?<=(?<!\d)2)[89](?=[23]\d(?!\d))/g;
 // "19/23/2027", "2027.19.15"
 const IMPOSSIBLE_MONTH_DIGIT = /(?<=(?<!\d)1)[89](?=[/.-]\d)/;
+// "3 0JAN2 024": a narrow inkjet digit leaves a gap that is read as a space.
+const STRAY_SPACE = /(?<=(?<!\d)\d) (?=\d)|(?<=\d) (?=\d(?!\d))/g;
 
-/** Lists the texts that `text` may be if a stamp's slashed zeros were read as 8 or 9, least changed first. */
-export function listSlashedZeroRepairs(text: string): string[] {
-  const repaired = text.replace(IMPOSSIBLE_DIGIT, '0');
-  return [...new Set([text, repaired, repaired.replace(IMPOSSIBLE_MONTH_DIGIT, '0')])].slice(1);
+/** Lists the texts that `text` may be if a stamp has stray spaces, or slashed zeros that were read as 8 or 9. */
+export function listStampRepairs(text: string): string[] {
+  const withZeros = text.replace(IMPOSSIBLE_DIGIT, '0');
+  const repairs = [text.replace(STRAY_SPACE, ''), withZeros, withZeros.replace(IMPOSSIBLE_MONTH_DIGIT, '0')];
+  return [...new Set(repairs)].filter((repair) => repair !== text);
 }

@@ -58,3 +58,8 @@ it('finds a stamp among print in a script that OCR cannot read', () => {
 
   assert.deepEqual([fields.title, fields.date], ['Expires: Item', '2027-07-03']);
 });
+
+itReads('a stamp with stray spaces, flagged', 'en-US', 'Wheat Crackers\nBEST BEFORE:\n2 8SEP2 027', {
+  date: '2027-09-28',
+  uncertainFields: ['date'],
+});
