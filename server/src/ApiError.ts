@@ -5,6 +5,7 @@ const STATUS_CODES = {
   image_corrupt: 400,
   invalid_locale: 400,
   invalid_captured_at: 400,
+  not_websocket: 400,
   origin_not_allowed: 403,
   not_found: 404,
   file_too_large: 413,

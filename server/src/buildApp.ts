@@ -16,14 +16,17 @@ interface Engines {
   speechEngine: SpeechEngine;
 }
 
-// The app abandons a request after 30 s, so a slower upload has no reader.
-const UPLOAD_TIMEOUT_MS = 30_000;
+// The app abandons a request after this time, so neither an upload nor a shutdown waits longer.
+const CLIENT_TIMEOUT_MS = 30_000;
+const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 
-/** `close` waits for open connections, and one that was mid-request would otherwise be kept alive. */
-function endKeepAliveOnClose(app: FastifyInstance): void {
+/** `close` waits for open connections, so each ends after its response, or else after `timeoutMs`. */
+function endConnectionsOnClose(app: FastifyInstance, timeoutMs: number): void {
   let isClosing = false;
   app.addHook('preClose', async () => {
     isClosing = true;
+    // Node stops enforcing requestTimeout once the server closes.
+    setTimeout(() => app.server.closeAllConnections(), timeoutMs).unref();
   });
   app.addHook('onSend', async (_request, reply) => {
     if (isClosing) reply.header('connection', 'close');
@@ -31,11 +34,17 @@ function endKeepAliveOnClose(app: FastifyInstance): void {
 }
 
 /** Builds the HTTP server. Closing it finishes the requests in progress, then closes `engines`. */
-export async function buildApp(settings: Settings, engines: Engines): Promise<FastifyInstance> {
+export async function buildApp(
+  settings: Settings,
+  engines: Engines,
+  clientTimeoutMs = CLIENT_TIMEOUT_MS,
+): Promise<FastifyInstance> {
   const { photoRecognizer, speechEngine } = engines;
   const app = Fastify({
     trustProxy: settings.TRUSTED_PROXIES,
-    requestTimeout: UPLOAD_TIMEOUT_MS,
+    requestTimeout: clientTimeoutMs,
+    // Node applies the larger of headersTimeout and requestTimeout to the body, and checks every 30 s by default.
+    http: { headersTimeout: clientTimeoutMs, connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS },
     return503OnClosing: false,
     frameworkErrors: sendError,
     logger: {
@@ -48,7 +57,7 @@ export async function buildApp(settings: Settings, engines: Engines): Promise<Fa
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'The routes are POST /recognize, WS /transcribe and GET /health');
   });
-  endKeepAliveOnClose(app);
+  endConnectionsOnClose(app, clientTimeoutMs);
   app.addHook('onClose', () => Promise.all([photoRecognizer.close(), speechEngine.close()]));
 
   await app.register(cors, { origin: settings.ALLOWED_ORIGINS, exposedHeaders: ['retry-after'] });

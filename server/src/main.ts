@@ -13,7 +13,8 @@ async function startServer(): Promise<void> {
   const app = await buildApp(settings, { photoRecognizer: createPhotoRecognizer(ocrPool), speechEngine });
   if (speechEngine.unavailableReason) app.log.warn(speechEngine.unavailableReason);
 
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => app.close());
+  // npm forwards a signal that the whole process group has received, so a second one must not end the drain.
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => app.close());
   await app.listen({ host: settings.HOST, port: settings.PORT });
 }
 

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { describe, it } from 'node:test';
 import { ApiError } from '../ApiError';
 import { buildTestApp, postForm } from './testApp';
@@ -22,6 +24,12 @@ describe('errors', () => {
     const response = await (await buildTestApp(t)).inject('/photos');
 
     assert.deepEqual([response.statusCode, response.json().error.code], [404, 'not_found']);
+  });
+
+  it('names the cause when a proxy drops the upgrade of /transcribe', async (t) => {
+    const response = await (await buildTestApp(t)).inject('/transcribe');
+
+    assert.deepEqual([response.statusCode, response.json().error.code], [400, 'not_websocket']);
   });
 
   it('answers a malformed URL with invalid_request', async (t) => {
@@ -87,6 +95,35 @@ describe('rate limit', () => {
     await app.inject('/health');
 
     assert.equal((await app.inject('/health')).statusCode, 200);
+  });
+});
+
+describe('a stalled upload', { timeout: 20_000 }, () => {
+  async function startStalledUpload(t) {
+    const app = await buildTestApp(t, { clientTimeoutMs: 1000 });
+    const upload = request(`${await app.listen({ host: '127.0.0.1', port: 0 })}/recognize`, {
+      method: 'POST',
+      headers: { 'content-type': 'multipart/form-data; boundary=x' },
+    });
+    upload.write('--x\r\n');
+    await once(app.server, 'request');
+    return { app, upload };
+  }
+
+  it('gets 408 after the client timeout', async (t) => {
+    const { upload } = await startStalledUpload(t);
+
+    const [response] = await once(upload, 'response');
+
+    assert.equal(response.statusCode, 408);
+  });
+
+  it('is disconnected by a shutdown after the client timeout', async (t) => {
+    const { app, upload } = await startStalledUpload(t);
+
+    const [[error]] = await Promise.all([once(upload, 'error'), app.close()]);
+
+    assert.equal(error.code, 'ECONNRESET');
   });
 });
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { it } from 'node:test';
+import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { buildForm } from './testApp';
 
@@ -50,6 +51,18 @@ it('finishes the request in progress and exits with 0 on SIGTERM', async (t) => 
   assert.equal((await response.json()).fields.code, 'A-4821');
   assert.equal(response.headers.get('connection'), 'close');
   assert.deepEqual(await server.closed, [0, null]);
+});
+
+it('keeps draining when the signal is repeated', async (t) => {
+  const server = spawnServer(t);
+  const request = postParcelNotice(server);
+  await waitForOutput(server, /incoming request/);
+
+  server.child.kill('SIGINT');
+  await delay(100);
+  server.child.kill('SIGINT');
+
+  assert.equal((await request).status, 200);
 });
 
 it('logs a request without its client address, query, file name or text', async (t) => {

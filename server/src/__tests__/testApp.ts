@@ -10,11 +10,18 @@ export function readFixture(fileName) {
 }
 
 /** Builds the app around a `recognize` function in place of the OCR, and closes it after the test. */
-export async function buildTestApp(testContext, { env = {}, recognize = async () => PICKUP } = {}) {
-  const app = await buildApp(parseSettings({ LOG_LEVEL: 'silent', ...env }), {
-    photoRecognizer: { recognize, close: async () => {} },
-    speechEngine: createUnavailableEngine('not installed'),
-  });
+export async function buildTestApp(
+  testContext,
+  { env = {}, recognize = async () => PICKUP, clientTimeoutMs } = {},
+) {
+  const app = await buildApp(
+    parseSettings({ LOG_LEVEL: 'silent', ...env }),
+    {
+      photoRecognizer: { recognize, close: async () => {} },
+      speechEngine: createUnavailableEngine('not installed'),
+    },
+    clientTimeoutMs,
+  );
   testContext.after(() => app.close());
   return app;
 }

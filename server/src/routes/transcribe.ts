@@ -25,6 +25,7 @@ export async function transcribeRoute(
   const rateLimitedRequests = new WeakSet<FastifyRequest>();
 
   app.addHook('preHandler', async (request) => {
+    if (!request.ws) throw new ApiError('not_websocket', '/transcribe needs an Upgrade: websocket header');
     if (!isOriginAllowed(request, allowedOrigins)) {
       throw new ApiError('origin_not_allowed', 'The Origin header is not in ALLOWED_ORIGINS');
     }

@@ -1,6 +1,6 @@
+import type { TaskRequest } from '../../worker/messages';
+import { WorkerProcess } from '../../worker/WorkerProcess';
 import type { TaskRunner } from '../ocrTasks';
-import type { TaskRequest } from './messages';
-import { OcrProcess } from './OcrProcess';
 
 interface PoolOptions {
   maxProcessCount: number;
@@ -27,7 +27,7 @@ const ENTRY_URL = new URL('processMain.ts', import.meta.url);
  */
 export class ProcessPool {
   readonly maxProcessCount: number;
-  private readonly processes = new Set<OcrProcess>();
+  private readonly processes = new Set<WorkerProcess>();
   /** In order of arrival. */
   private readonly jobs = new Set<Job>();
 
@@ -52,7 +52,7 @@ export class ProcessPool {
       for (const task of tasks) task.reject(signal.reason);
     });
 
-    const runTask = (name: TaskRequest['name'], ...args: unknown[]): Promise<unknown> =>
+    const runTask = (name: string, ...args: unknown[]): Promise<unknown> =>
       new Promise((resolve, reject) => {
         signal.throwIfAborted();
         const task = { request: { name, args }, resolve, reject };
@@ -69,8 +69,8 @@ export class ProcessPool {
     await Promise.all([...this.processes].map(({ exited }) => exited));
   }
 
-  private startProcess(): OcrProcess {
-    const ocrProcess = new OcrProcess(this.options.entryUrl ?? ENTRY_URL, [String(this.maxProcessCount)]);
+  private startProcess(): WorkerProcess {
+    const ocrProcess = new WorkerProcess(this.options.entryUrl ?? ENTRY_URL, [String(this.maxProcessCount)]);
     this.processes.add(ocrProcess);
     // A process that fails to start also exits, which is handled below.
     ocrProcess.ready.then(

@@ -1,9 +1,9 @@
-import workerpool from 'workerpool';
+import { serveTasks } from '../../worker/serveTasks';
 
 let byteCount = 0;
 
 // The transcript is "<process id> <bytes since the last reset>". Empty audio crashes the process.
-workerpool.worker({
+serveTasks({
   reset() {
     byteCount = 0;
   },

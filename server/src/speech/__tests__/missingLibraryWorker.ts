@@ -1,4 +1,4 @@
 import koffi from 'koffi';
-import workerpool from 'workerpool';
+import { serveTasks } from '../../worker/serveTasks';
 
-workerpool.worker({ reset: () => koffi.load('libsnapdue-missing.so') });
+serveTasks({ reset: () => koffi.load('libsnapdue-missing.so') });

@@ -1,12 +1,20 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import { isRunning } from '../../__tests__/isRunning';
 import { EngineBusyError } from '../SpeechEngine';
 import { createSphinxEngine } from '../sphinx/sphinxEngine';
 import { waitUntil } from './transcribeHarness';
 
-async function createEngine(t, decoderCount, workerFileName = 'fakeDecoderWorker.ts') {
-  const engine = await createSphinxEngine(decoderCount, new URL(workerFileName, import.meta.url));
+async function createEngine(
+  t,
+  decoderCount,
+  { workerFileName = 'fakeDecoderWorker.ts', callTimeoutMs } = {},
+) {
+  const engine = await createSphinxEngine(decoderCount, {
+    workerUrl: new URL(workerFileName, import.meta.url),
+    callTimeoutMs,
+  });
   t.after(() => engine.close());
   return engine;
 }
@@ -15,14 +23,6 @@ async function finishSession(session) {
   const [pid, byteCount] = (await session.finish()).split(' ').map(Number);
   session.release();
   return { pid, byteCount };
-}
-
-function isRunning(pid) {
-  try {
-    return process.kill(pid, 0);
-  } catch {
-    return false;
-  }
 }
 
 describe('the decoder pool', () => {
@@ -63,6 +63,31 @@ describe('the decoder pool', () => {
     assert.equal((await finishSession(engine.openSession())).byteCount, 0);
   });
 
+  it('fails only the session whose process hangs, and kills that process', async (t) => {
+    const engine = await createEngine(t, 1, { callTimeoutMs: 2000 });
+    const hungSession = engine.openSession();
+    const pid = parseInt(await hungSession.finish());
+    process.kill(pid, 'SIGSTOP');
+    const hungCall = assert.rejects(hungSession.acceptAudio(Buffer.alloc(8)), /did not answer/);
+    hungSession.release();
+
+    const result = await finishSession(engine.openSession());
+
+    await hungCall;
+    assert.notEqual(result.pid, pid);
+    assert.equal(isRunning(pid), false);
+  });
+
+  it('fails a session whose process died between calls, as its audio is lost', async (t) => {
+    const session = (await createEngine(t, 1)).openSession();
+    const pid = parseInt(await session.finish());
+
+    process.kill(pid, 'SIGKILL');
+    await waitUntil(() => !isRunning(pid));
+
+    await assert.rejects(session.finish());
+  });
+
   it('replaces a process that died while idle without failing a session', async (t) => {
     const engine = await createEngine(t, 1);
     const { pid } = await finishSession(engine.openSession());
@@ -84,7 +109,7 @@ describe('the decoder pool', () => {
   });
 
   it('names the missing packages in one line when the library does not load', async (t) => {
-    const engine = await createEngine(t, 1, 'missingLibraryWorker.ts');
+    const engine = await createEngine(t, 1, { workerFileName: 'missingLibraryWorker.ts' });
 
     assert.equal(engine.name, 'none');
     assert.match(

@@ -1,5 +1,4 @@
-import workerpool from 'workerpool';
-
+import { serveTasks } from '../../worker/serveTasks';
 import { SphinxDecoder } from './SphinxDecoder';
 
 let decoder: SphinxDecoder | undefined;
@@ -10,7 +9,7 @@ function getDecoder(): SphinxDecoder {
   return decoder;
 }
 
-workerpool.worker({
+serveTasks({
   reset: () => getDecoder().reset(),
   acceptAudio: (pcm: Uint8Array) => getDecoder().acceptAudio(pcm),
   finish: () => getDecoder().finish(),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { setTimeout as delay } from 'node:timers/promises';
+import { isRunning } from '../../../__tests__/isRunning';
 import { ProcessPool } from '../ProcessPool';
 
 async function startPool(t, options) {
@@ -11,14 +12,6 @@ async function startPool(t, options) {
 }
 
 const openJob = (pool) => pool.openJob(new AbortController().signal);
-
-function isRunning(pid) {
-  try {
-    return process.kill(pid, 0);
-  } catch {
-    return false;
-  }
-}
 
 it("spreads one job's tasks over several processes", async (t) => {
   const pool = await startPool(t, { maxProcessCount: 2 });
@@ -103,7 +96,7 @@ it('stops its processes on close', async (t) => {
 
 it('rejects start when the first process exits before it is ready', async (t) => {
   await assert.rejects(
-    startPool(t, { entryUrl: new URL('../messages.ts', import.meta.url) }),
+    startPool(t, { entryUrl: new URL('../../../worker/messages.ts', import.meta.url) }),
     /exited with 0/,
   );
 });

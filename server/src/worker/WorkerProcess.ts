@@ -4,16 +4,16 @@ import type { TaskRequest, TaskResponse } from './messages';
 const STARTUP_TIMEOUT_MS = 60_000;
 
 /**
- * One child process that runs one task at a time. Inference blocks its thread, and terminating a
+ * One child process that runs one task at a time. Native code blocks its thread, and terminating a
  * worker thread during it aborts the whole process, so only a process can be stopped when it hangs.
  */
-export class OcrProcess {
+export class WorkerProcess {
   readonly ready: Promise<unknown>;
   readonly exited: Promise<void>;
   private readonly child: ChildProcess;
   private onResponse?: (response: TaskResponse) => void;
 
-  constructor(entryUrl: URL, args: string[]) {
+  constructor(entryUrl: URL, args: string[] = []) {
     this.child = fork(entryUrl, args, {
       execArgv: ['--import', import.meta.resolve('tsx')],
       serialization: 'advanced',
@@ -24,7 +24,7 @@ export class OcrProcess {
     this.child.on('error', () => this.kill());
     this.exited = new Promise((resolve) => {
       this.child.once('close', (exitCode, signal) => {
-        this.onResponse?.({ error: new Error(`The OCR process exited with ${signal ?? exitCode}`) });
+        this.onResponse?.({ error: new Error(`The worker process exited with ${signal ?? exitCode}`) });
         resolve();
       });
     });
@@ -36,7 +36,9 @@ export class OcrProcess {
   }
 
   /** Kills the process, and rejects, if the task takes longer than `timeoutMs`. */
-  run(request: TaskRequest, timeoutMs: number): Promise<unknown> {
+  async run(request: TaskRequest, timeoutMs: number): Promise<unknown> {
+    if (!this.isIdle)
+      throw new Error(`The worker process is busy or has exited, so it cannot run ${request.name}`);
     this.child.send(request);
     return this.waitForResponse(timeoutMs);
   }
@@ -49,7 +51,7 @@ export class OcrProcess {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
         this.kill();
-        this.onResponse?.({ error: new Error(`The OCR process did not answer within ${timeoutMs} ms`) });
+        this.onResponse?.({ error: new Error(`The worker process did not answer within ${timeoutMs} ms`) });
       }, timeoutMs);
       this.onResponse = (response) => {
         clearTimeout(timer);
