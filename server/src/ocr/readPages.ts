@@ -7,6 +7,7 @@ import { detectQuarterTurns, isHorizontal, isMostlyVertical } from './orientatio
 import type { RegionReading } from './readRegion';
 import { rereadFlippedLines, rereadNumericLines } from './rereadLines';
 import { PIXEL_COUNTS, scanImage, turnScan, type Scan } from './scanImage';
+import { scanStamp } from './scanStamp';
 import type { TextPage } from './TextLine';
 
 // A region's height in the standard detection, below which the detector starts to miss lines.
@@ -81,6 +82,12 @@ export async function* readPages(runTask: TaskRunner, bytes: Uint8Array): AsyncG
   const coarse = await scanImage(runTask, upright.image, PIXEL_COUNTS.coarse);
   lines = await addLines(lines, coarse, coarse.regions);
   yield layOutPage(lines, upright.image);
+
+  const stamp = await scanStamp(runTask, upright.image, lines);
+  if (stamp) {
+    const stampPage = layOutPage(await readLines(stamp, stamp.regions), stamp.image);
+    yield stackPages(layOutPage(lines, upright.image), stampPage);
+  }
 
   if (hasSmallPrint(upright)) {
     const fine = await scanImage(runTask, upright.image, PIXEL_COUNTS.fine);
