@@ -5,7 +5,7 @@ import { isRegionRead, mergeLines } from './mergeLines';
 import type { TaskRunner } from './ocrTasks';
 import { detectQuarterTurns, isHorizontal, isMostlyVertical } from './orientation';
 import type { RegionReading } from './readRegion';
-import { rereadFlippedLines, rereadNumericLines } from './rereadLines';
+import { isReliable, rereadFlippedLines, rereadNumericLines } from './rereadLines';
 import { PIXEL_COUNTS, scanImage, turnScan, type Scan } from './scanImage';
 import { scanStamp } from './scanStamp';
 import type { TextPage } from './TextLine';
@@ -58,8 +58,22 @@ async function readHorizontalText(runTask: TaskRunner, scan: Scan): Promise<Text
   return layOutPage(await addLines(lines, coarse, coarse.regions.filter(isHorizontal)), scan.image);
 }
 
+/** Tells whether `page` needs no second readings. `reliablePage` is `page` without its doubtful lines. */
+type ConclusivenessTest = (page: TextPage, reliablePage: TextPage) => boolean;
+
+async function readFirstPass(scan: Scan, isConclusive: ConclusivenessTest): Promise<RegionReading[]> {
+  const lines = await readRegions(scan, scan.regions);
+  const reliablePage = layOutPage(lines.filter(isReliable), scan.image);
+  // The scan keeps these readings, so readLines adds only the second ones.
+  return isConclusive(layOutPage(lines, scan.image), reliablePage) ? lines : readLines(scan, scan.regions);
+}
+
 /** Yields the text of an image, then the result of each further pass. A pass runs only when it is asked for. */
-export async function* readPages(runTask: TaskRunner, bytes: Uint8Array): AsyncGenerator<TextPage> {
+export async function* readPages(
+  runTask: TaskRunner,
+  bytes: Uint8Array,
+  isConclusive: ConclusivenessTest,
+): AsyncGenerator<TextPage> {
   const image = await runTask('decodeImage', bytes);
   if (!image) throw createCorruptImageError();
   const original = await scanImage(runTask, image);
@@ -69,7 +83,7 @@ export async function* readPages(runTask: TaskRunner, bytes: Uint8Array): AsyncG
     readRegions(original, isMostlyVertical(original.regions) ? [] : original.regions),
   ]);
   const upright = await turnScan(runTask, original, quarterTurns);
-  let lines = await readLines(upright, upright.regions);
+  let lines = await readFirstPass(upright, isConclusive);
   yield layOutPage(lines, upright.image);
 
   // The expiry stamp of a blister strip runs across the strip's other print.

@@ -3,6 +3,7 @@ import type { RegionReader, RegionReading } from './readRegion';
 
 const LEGIBLE_CONFIDENCE = 0.8;
 const FLIPPED_CONFIDENCE_MARGIN = 0.1;
+const RELIABLE_CONFIDENCE = 0.9;
 const CERTAIN_CONFIDENCE = 0.97;
 const MAX_FLIPPED_LINE_COUNT = 8;
 const MAX_NUMERIC_LINE_COUNT = 4;
@@ -12,6 +13,10 @@ const MAX_NUMERIC_LINE_LENGTH = 50;
 const DOT_MATRIX_HEIGHT_SCALE = 1.4;
 const DOT_MATRIX_OPTIONS = { strokeGrowth: { x: 1, y: 1 } };
 const SEGMENT_OPTIONS = { widthScale: 1.4, strokeGrowth: { x: 0, y: 1 } };
+
+export function isReliable({ confidence, digitConfidence }: RegionReading): boolean {
+  return Math.min(confidence, digitConfidence) >= RELIABLE_CONFIDENCE;
+}
 
 export function countCharacters({ text }: RegionReading): number {
   return text.replaceAll(' ', '').length;

@@ -1,10 +1,11 @@
 import type { RecognitionResponse } from '@snapdue/common/recognition';
 import { ApiError } from '../ApiError';
-import { extractItems } from '../extraction/extractItems';
+import { extractItems, type Extraction } from '../extraction/extractItems';
 import type { CaptureContext } from '../extraction/Scene';
 import type { ProcessPool } from '../ocr/pool/ProcessPool';
 import { readPages } from '../ocr/readPages';
-import { selectExtraction } from './selectExtraction';
+import type { TextPage } from '../ocr/TextLine';
+import { isConclusive, selectExtraction } from './selectExtraction';
 
 export interface PhotoRecognizer {
   /** Rejects with `signal.reason`, and drops the remaining work, when `signal` aborts. */
@@ -38,8 +39,11 @@ export function createPhotoRecognizer(
       );
       pendingCount++;
       try {
-        const pages = readPages(pool.openJob(job.signal), image);
-        return (await selectExtraction(pages, (page) => extractItems(page, context))).response;
+        const extract = (page: TextPage): Extraction => extractItems(page, context);
+        const pages = readPages(pool.openJob(job.signal), image, (page, reliablePage) =>
+          isConclusive(page, reliablePage, extract),
+        );
+        return (await selectExtraction(pages, extract)).response;
       } finally {
         pendingCount--;
         clearTimeout(timer);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../ApiError';
 import type { Extraction } from '../extraction/extractItems';
 import type { TextPage } from '../ocr/TextLine';
@@ -18,6 +19,20 @@ function isBetter(candidate: Extraction, best: Extraction): boolean {
   return candidate.score === best.score
     ? countUncertainFields(candidate) < countUncertainFields(best)
     : candidate.score > best.score;
+}
+
+/** Whether the result is well supported, has no doubt, and is the same without the page's doubtful lines. */
+export function isConclusive(
+  page: TextPage,
+  reliablePage: TextPage,
+  extract: (page: TextPage) => Extraction,
+): boolean {
+  const extraction = extract(page);
+  return (
+    extraction.score >= SUPPORTED_SCORE &&
+    countUncertainFields(extraction) === 0 &&
+    isDeepStrictEqual(extraction.response, extract(reliablePage).response)
+  );
 }
 
 /** Returns the best extraction of `pages`, and requests no further page once it is settled. */

@@ -88,7 +88,7 @@ export const OPEN_SOURCE_PROJECTS = {
     buildProject('libvips', 'LGPL-3.0-or-later', 'lovell/sharp-libvips'),
     buildProject('Fastify', 'MIT', 'fastify/fastify', 'fastify'),
     buildProject('Koffi', 'MIT', 'Koromix/koffi', 'koffi'),
-    buildProject('workerpool', 'Apache-2.0', 'josdejong/workerpool', 'workerpool'),
+    buildProject('onnx-proto', 'MIT', 'chaosmail/onnx-proto', 'onnx-proto'),
     buildProject('ws', 'MIT', 'websockets/ws', 'ws'),
   ],
 };
