@@ -36,7 +36,7 @@ const QUANTITY_WORDS = [
 
 const NUMBER = `(?:\\d{1,6}(?:[.,]\\d{1,3})?|\\.\\d{1,2}|${CARDINAL_WORDS_PATTERN})`;
 const FRACTION = `(?:${FRACTIONS.map(({ pattern }) => pattern).join('|')})`;
-const QUANTITY = `(?<quantity>${NUMBER}|(?:a )?couple(?: of)?|a few|an?(?= ))`;
+const QUANTITY = `(?<quantity>${NUMBER}|(?:a )?couple(?: of)?|a few|an?(?= [a-z]))`;
 const ADDED_FRACTION = `(?:[ -]?(?:and[ -]|& )?(?<addedFraction>${FRACTION}))`;
 const UPPER_BOUND = `(?<upperBound>(?: ?[-–—~] ?| to | or )${NUMBER}(?: ?${FRACTION})?)`;
 const LONE_FRACTION = `(?<loneFraction>${FRACTION})(?: of)?(?:[ -]an?)?`;

@@ -7,7 +7,7 @@ async function reloadForNewTimeZone({ persistence, services }: Stores): Promise<
 
 /** Loads the records and follows the device, until the returned function is called. */
 export function startSession(stores: Stores): () => void {
-  const { services, device, persistence, location } = stores;
+  const { services, device, persistence, location, overlay } = stores;
   void persistence.getState().load();
   void location.getState().refreshAccess();
   services.photoFiles.sweepCache();
@@ -16,9 +16,14 @@ export function startSession(stores: Stores): () => void {
   const stopForegroundWatch = device.subscribe(({ isForeground, region }, previous) => {
     if (region.timeZone !== previous.region.timeZone) void reloadForNewTimeZone(stores);
     if (isForeground === previous.isForeground) return;
-    // The user can change the permission while away, and the system can end a background app unannounced.
-    if (isForeground) void location.getState().refreshAccess();
-    else void persistence.getState().flush();
+    if (isForeground) {
+      // The user can change the permission while away.
+      void location.getState().refreshAccess();
+    } else {
+      // The system can end a background app unannounced, so a pending deletion and every write finish now.
+      overlay.getState().expireToast();
+      void persistence.getState().flush();
+    }
   });
 
   return () => {

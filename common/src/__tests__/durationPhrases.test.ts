@@ -29,6 +29,7 @@ describe('findDurationPhrases', () => {
     ['an hour and a half', 5400],
     ['two and a half minutes', 150],
     ['1 1/2 hours', 5400],
+    ['a 1/2 hour', 1800],
     ['2½ min', 150],
   ])('reads the fraction in "%s"', (text, expected) => {
     expect(listDurations(text)).toEqual([expected]);

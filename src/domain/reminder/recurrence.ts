@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { addDaysToDate, addMonthsToDate, countDaysBetween, countMonthsBetween } from '../localDate';
 import type { Reminder } from '../records';
 
@@ -6,13 +7,11 @@ import type { Reminder } from '../records';
 
 type Recurrence = Pick<Reminder, 'date' | 'repeat' | 'repeatUntil'>;
 
-const DAYS_PER_WEEK = 7;
-
 function getDateAtIndex({ date, repeat }: Recurrence, index: number): string {
   if (index === 0) return date;
   // Counting from the first date lets the 31st return after a shorter month.
   if (repeat === 'monthly') return addMonthsToDate(date, index);
-  return addDaysToDate(date, repeat === 'weekly' ? index * DAYS_PER_WEEK : index);
+  return addDaysToDate(date, repeat === 'weekly' ? index * daysInWeek : index);
 }
 
 /** Returns the index of the last occurrence on or before `date`, or -1 when there is none. */
@@ -27,7 +26,7 @@ function findIndexOnOrBefore(recurrence: Recurrence, date: string): number {
     return getDateAtIndex(recurrence, index) <= endDate ? index : index - 1;
   }
   const dayCount = countDaysBetween(firstDate, endDate);
-  return repeat === 'weekly' ? Math.floor(dayCount / DAYS_PER_WEEK) : dayCount;
+  return repeat === 'weekly' ? Math.floor(dayCount / daysInWeek) : dayCount;
 }
 
 export function findDateOnOrBefore(recurrence: Recurrence, date: string): string | undefined {

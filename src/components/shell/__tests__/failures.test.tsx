@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildPickup } from '../../../../test/buildRecords';
 import { buildReminder } from '../../../../test/buildReminder';
 import { createFakePhotoFiles } from '../../../../test/fakes/createFakePhotoFiles';
@@ -116,6 +116,16 @@ describe('the photo of a record', () => {
     await advanceTime(10_000);
 
     expect(services.photoFiles.files.size).toBe(1);
+  });
+
+  it('is removed when the app leaves the foreground before Undo expires', async () => {
+    const { services } = await renderDetail(['photos/gas.jpg']);
+    await press('Delete');
+
+    act(() => services.setForeground(false));
+    await advanceTime(0);
+
+    expect(services.photoFiles.files.size).toBe(0);
   });
 
   it('is kept when the deletion could not be stored', async () => {
