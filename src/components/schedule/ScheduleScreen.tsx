@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   listVisibleWeeks,
@@ -6,10 +6,8 @@ import {
   stepDate,
   type ScheduleView,
 } from '../../domain/schedule/calendar';
-import { buildSchedule } from '../../domain/schedule/entries';
 import { listScheduleRows, type ScheduleRow } from '../../domain/schedule/rows';
 import { useToday } from '../../hooks/useClock';
-import { useRecords } from '../../hooks/useRecords';
 import { useDevice, useOverlay, useSetting } from '../../hooks/useStores';
 import { useFormatter, useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
@@ -23,6 +21,7 @@ import { CalendarCard } from './CalendarCard';
 import { DayHeading } from './DayHeading';
 import { FilterSheet } from './FilterSheet';
 import { TimelineSlot } from './TimelineSlot';
+import { useSchedule } from './useSchedule';
 
 // Below this, "September" does not fit beside the three buttons.
 const MIN_WIDTH_FOR_FULL_MONTH = 360;
@@ -35,8 +34,6 @@ export function ScheduleScreen(): ReactElement {
   const contentStyle = useTabContentStyle();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_MONTH;
   const firstWeekdayIndex = useDevice((state) => state.region.firstWeekdayIndex);
-  const reminders = useRecords('reminders');
-  const countdowns = useRecords('countdowns');
   const hideCompletedReminders = useSetting('hideCompletedReminders');
   const hideCompletedCountdowns = useSetting('hideCompletedCountdowns');
   const [view, setView] = useState<ScheduleView>('month');
@@ -46,17 +43,7 @@ export function ScheduleScreen(): ReactElement {
 
   const weeks = listVisibleWeeks(view, selectedDate, firstWeekdayIndex);
   const visibleDates = weeks.flat();
-  const fromDate = visibleDates[0] ?? selectedDate;
-  const toDate = visibleDates.at(-1) ?? selectedDate;
-  const schedule = useMemo(
-    () =>
-      buildSchedule(
-        { reminders, countdowns, hideCompletedReminders, hideCompletedCountdowns },
-        fromDate,
-        toDate,
-      ),
-    [reminders, countdowns, hideCompletedReminders, hideCompletedCountdowns, fromDate, toDate],
-  );
+  const schedule = useSchedule(visibleDates[0] ?? selectedDate, visibleDates.at(-1) ?? selectedDate);
 
   const selectToday = (): void => setPickedDate(undefined);
 
