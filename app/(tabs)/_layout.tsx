@@ -3,5 +3,11 @@ import type { ReactElement } from 'react';
 import { TabBar } from '../../src/components/shell/TabBar';
 
 export default function TabsLayout(): ReactElement {
-  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+  // A hidden tab does not render, so a change of records recomputes only the one on screen.
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    />
+  );
 }

@@ -27,8 +27,9 @@ async function loadModel(modelPath: string, threadCount: number): Promise<Model>
     logSeverityLevel: 3,
     // Input sizes vary, and each size's pattern would reserve a further block of memory.
     enableMemPattern: false,
-    // A spinning thread takes its core from the other OCR processes.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Threads spin between operators, which is faster than waking them, but not after the inference, when
+    // the other OCR processes need the cores.
+    extra: { session: { force_spinning_stop: '1' } },
   });
   return async ({ data, width, height }) => {
     const outputs = await session.run({ x: new Tensor(data, [1, 3, height, width]) });

@@ -21,10 +21,9 @@ export const EMPTY_COMPLETION: Completion = {
 /** Returns the first occurrence after `afterDate` that is not done. An empty `afterDate` precedes every date. */
 export function findPendingOccurrence(reminder: Reminder, afterDate = ''): Occurrence | undefined {
   if (reminder.done) return undefined;
-  const { completedThroughDate = '' } = reminder;
-  const completedDates = new Set(reminder.completedDates);
+  const { completedThroughDate = '', completedDates } = reminder;
   let date = findDateAfter(reminder, afterDate > completedThroughDate ? afterDate : completedThroughDate);
-  while (date !== undefined && completedDates.has(date)) date = findDateAfter(reminder, date);
+  while (date !== undefined && completedDates?.includes(date)) date = findDateAfter(reminder, date);
   return date === undefined ? undefined : { reminder, date };
 }
 

@@ -21,7 +21,6 @@ export interface ReminderGroups {
 
 /** Returns the latest missed occurrence, until the next one is due, and today's when it is pending. */
 function listTodosOfReminder(reminder: Reminder, now: Date): Occurrence[] {
-  if (reminder.done) return [];
   const today = toLocalDate(now);
   const latestDue = findLatestDueOccurrence(reminder, now);
   const occurrences = latestDue && latestDue.date < today ? [latestDue] : [];
@@ -33,7 +32,7 @@ function listTodosOfReminder(reminder: Reminder, now: Date): Occurrence[] {
 export function listTodayOccurrences(reminders: readonly Reminder[], now: Date): Occurrence[] {
   const overdue: Occurrence[] = [];
   const remaining: Occurrence[] = [];
-  for (const reminder of reminders) {
+  for (const reminder of reminders.filter(({ done }) => !done)) {
     for (const occurrence of listTodosOfReminder(reminder, now)) {
       (isOccurrenceOverdue(occurrence, now) ? overdue : remaining).push(occurrence);
     }
@@ -72,7 +71,7 @@ export function groupReminders(reminders: readonly Reminder[], now: Date): Remin
   const pendingReminders = new Set([...today, ...upcoming].map(({ reminder }) => reminder));
   const done: Occurrence[] = [];
   for (const reminder of reminders) {
-    if (!pendingReminders.has(reminder)) done.push(getFinalOccurrence(reminder));
+    if (reminder.done || !pendingReminders.has(reminder)) done.push(getFinalOccurrence(reminder));
     else if (isOccurrenceDone({ reminder, date }) && isOccurrenceDate(reminder, date)) {
       done.push({ reminder, date });
     }
