@@ -76,7 +76,9 @@ export function groupReminders(reminders: readonly Reminder[], now: Date): Remin
       done.push({ reminder, date });
     }
   }
-  done.sort((first, second) => compareStrings(getCompletionSortKey(second), getCompletionSortKey(first)));
+  // Stored order is close to ascending, which sorts in almost linear time.
+  done.sort((first, second) => compareStrings(getCompletionSortKey(first), getCompletionSortKey(second)));
+  done.reverse();
   return { today, upcoming, done };
 }
 

@@ -37,7 +37,7 @@ export const profile = {
     },
     records: {
       title: 'Everything you save',
-      body: 'Countdowns, reminders, places, pickups and their photos. They are copied only into a backup that you export, or your phone’s own backup if that is on.',
+      body: 'Countdowns, reminders, places, pickups and their photos. They are copied only into a backup that you export, or an iPhone’s own backup if that is on.',
     },
     location: {
       title: 'Your location',
