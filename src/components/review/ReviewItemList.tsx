@@ -14,7 +14,6 @@ import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
 /** The values that tell one item from the next, such as the time of a dose or the code of a parcel. */
@@ -46,7 +45,7 @@ function ReviewItem({ draft, position }: { draft: Draft; position: string }): Re
   // An item with an error opens by itself, and stays open while the user corrects it.
   const [isExpanded, setIsExpanded] = useState(hasErrors);
   if (hasErrors && !isExpanded) setIsExpanded(true);
-  const { kind, title, category } = draft.values;
+  const { kind, title } = draft.values;
   const isUncertain = draft.uncertainFields.length > 0;
 
   function dropItem(): void {
@@ -65,7 +64,7 @@ function ReviewItem({ draft, position }: { draft: Draft; position: string }): Re
           title={title || t(`common.kinds.${kind}`)}
           subtitle={joinDetails(isUncertain && t('form.checkThis'), summary)}
           subtitleColor={isUncertain ? 'onWarning' : 'textMuted'}
-          leading={<IconTile tone={kind === 'reminder' ? category : kind} />}
+
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />}
           trailingControl={
             <IconButton
