@@ -60,6 +60,8 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Read
 
   function getSeparator(previous: Character | undefined, character: Character): string {
     if (!previous) return '';
+    // English always has a space here, and the model often misses it beside the narrow comma.
+    if (/[,，]/.test(previous.text) && /[a-z]/i.test(character.text)) return ' ';
     const hasInGap = (index: number, threshold: number): boolean =>
       character.gapSteps.some((step) => (step[index] ?? 0) > threshold);
     if (isDigit(previous) && isDigit(character) && hasInGap(colonIndex, COLON_THRESHOLD)) return ':';
