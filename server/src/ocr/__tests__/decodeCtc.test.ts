@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { decodeCtc } from '../decodeCtc';
 
-const ALPHABET = ['', 'a', 'b', '1', '2', ':', ' '];
+const ALPHABET = ['', 'a', 'b', '1', '2', ':', ',', ' '];
 
 /** Each step maps characters to probabilities; the blank takes the remainder. */
 function decodeSteps(...steps) {
@@ -35,4 +35,8 @@ it('reports the mean confidence and the least certain digit', () => {
     confidence: 0.84375,
     digitConfidence: 0.75,
   });
+});
+
+it('inserts a space after a comma before a letter, and not before a digit', () => {
+  assert.equal(decodeSteps({ 1: 1 }, { ',': 1 }, { 2: 1 }, { ',': 1 }, { a: 1 }).text, '1,2, a');
 });
