@@ -1,5 +1,6 @@
 import { createHttpRecognizer } from '../../src/api/createHttpRecognizer';
 import type { Services } from '../../src/services/Services';
+import { BrowserCameraView } from './BrowserCameraView';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserLocator } from './browserLocator';
 import { createBrowserBackupFiles } from './createBrowserBackupFiles';
@@ -14,6 +15,7 @@ export async function createBrowserServices(backendUrl: string): Promise<Partial
     recognizer: createHttpRecognizer(backendUrl, fetchBlob),
     microphone: createBrowserMicrophone(),
     locator: browserLocator,
+    CameraView: BrowserCameraView,
     DateTimePicker: BrowserDateTimePicker,
     applyNativeTheme(theme) {
       document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;

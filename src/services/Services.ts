@@ -1,4 +1,5 @@
-import type { ComponentType } from 'react';
+import type { CameraView, CameraViewProps } from 'expo-camera';
+import type { ComponentType, RefAttributes } from 'react';
 import type { Recognizer } from '../api/Recognizer';
 import type { Transcriber } from '../api/Transcriber';
 import type { Settings } from '../domain/settings';
@@ -23,6 +24,7 @@ export interface Services {
   microphone: Microphone;
   locator: Locator;
   feedback: Feedback;
+  CameraView: ComponentType<CameraViewProps & RefAttributes<CameraView>>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Resolves with the chosen image's URI, or undefined when the user cancels. */
   pickPhoto(): Promise<string | undefined>;

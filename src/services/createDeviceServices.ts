@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import { CameraView } from 'expo-camera';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { Appearance, Linking } from 'react-native';
@@ -31,6 +32,7 @@ export function createDeviceServices(backendUrl: string): Services {
     locator: deviceLocator,
     // The chime switches the iOS audio session to playback, which would cut off a recording.
     feedback: { ...feedback, playChime: () => microphone.waitUntilIdle().then(feedback.playChime) },
+    CameraView,
     DateTimePicker,
     pickPhoto,
     watchNetwork,

@@ -6,6 +6,7 @@ import { createFakePhotoFiles } from './createFakePhotoFiles';
 import { createFakeRecognizer } from './createFakeRecognizer';
 import { createFakeStorage } from './createFakeStorage';
 import { createFakeTranscriber } from './createFakeTranscriber';
+import { CameraView } from './fakeCamera';
 
 let idCount = 0;
 
@@ -43,6 +44,7 @@ export function createFakeServices(overrides = {}) {
     microphone: createFakeMicrophone(),
     locator: createFakeLocator(),
     feedback: { playHaptic: jest.fn(), playChime: jest.fn() },
+    CameraView,
     DateTimePicker: FakeDateTimePicker,
     pickPhoto: jest.fn(async () => 'file:///cache/ImagePicker/picked.jpg'),
     watchNetwork: network.watch,

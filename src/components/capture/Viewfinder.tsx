@@ -1,10 +1,10 @@
-import { CameraView } from 'expo-camera';
+import type { CameraView as Camera } from 'expo-camera';
 import { router, useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getBottomOffset } from '../../constants/layout';
-import { useOverlay, useStores } from '../../hooks/useStores';
+import { useOverlay, useServices, useStores } from '../../hooks/useStores';
 import { useLanguageTag, useTranslation } from '../../hooks/useTranslation';
 import { startAnalysis } from '../../store/analyses';
 import { RADIUS, SPACING } from '../../theme/spacing';
@@ -22,19 +22,20 @@ export function Viewfinder({ onUnavailable }: { onUnavailable(): void }): ReactE
   const t = useTranslation();
   const styles = useStyles();
   const stores = useStores();
+  const { CameraView, feedback } = useServices();
   const languageTag = useLanguageTag();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { showToast } = useOverlay();
   const { openLibrary, runIfUploadAllowed } = useCapture();
-  const camera = useRef<CameraView>(null);
+  const camera = useRef<Camera>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   async function takePhoto(): Promise<void> {
     if (!camera.current) return;
     setIsReady(false);
-    stores.services.feedback.playHaptic('tap');
+    feedback.playHaptic('tap');
     try {
       const { uri } = await camera.current.takePictureAsync();
       // The user closed the camera while it was taking the photo.
