@@ -3,6 +3,7 @@ import { isAccurate, type LocatedRecordRef, type LocationAccess, type LocationFi
 import type { Locator } from '../services/locator';
 
 const FIX_TIMEOUT_MS = 30_000;
+const WATCH_RESTART_DELAY_MS = 5000;
 
 export interface LocationState {
   access: LocationAccess;
@@ -32,15 +33,37 @@ export function createLocationStore(locator: Locator): StoreApi<LocationState> {
 
     function watchAccurateFixes(onFix: (fix: LocationFix) => void): () => void {
       let isStopped = false;
-      // A watch fails when the permission or the location service was turned off.
-      const handleError = (): void => void get().refreshAccess();
-      const handleFix = (fix: LocationFix): void => {
+      let restartTimer: ReturnType<typeof setTimeout> | undefined;
+      let subscription = startWatch();
+
+      function startWatch(): Promise<(() => void) | void> {
+        return locator.watchFixes(handleFix, handleError).catch(handleError);
+      }
+
+      function stopWatch(): void {
+        clearTimeout(restartTimer);
+        void subscription.then((unsubscribe) => unsubscribe?.());
+      }
+
+      function handleFix(fix: LocationFix): void {
         if (!isStopped && isAccurate(fix)) onFix(fix);
-      };
-      const subscription = locator.watchFixes(handleFix, handleError).catch(handleError);
+      }
+
+      function handleError(): void {
+        // The permission or the location service may have been turned off.
+        void get().refreshAccess();
+        if (isStopped) return;
+        // On iOS, expo-location ends the watch at any error, including a transient one.
+        restartTimer ??= setTimeout(() => {
+          stopWatch();
+          restartTimer = undefined;
+          subscription = startWatch();
+        }, WATCH_RESTART_DELAY_MS);
+      }
+
       return () => {
         isStopped = true;
-        void subscription.then((stopWatch) => stopWatch?.());
+        stopWatch();
       };
     }
 

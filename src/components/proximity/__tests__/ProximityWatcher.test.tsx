@@ -103,6 +103,27 @@ describe('the location watch', () => {
     expect(screen.getByText('Location services are off on this phone.')).toBeOnTheScreen();
   });
 
+  it('starts again after an error', async () => {
+    const { locator, reportFix } = await renderLocatedApp({ records });
+
+    locator.failWatches();
+    await advanceTime(5000);
+    await reportFix(LOCKER);
+
+    expect(screen.getByText(PROMPT)).toBeOnTheScreen();
+  });
+
+  it('stays stopped after an error that the loss of permission caused', async () => {
+    const { locator } = await renderLocatedApp({ records });
+    locator.access = 'denied';
+
+    locator.failWatches();
+    await advanceTime(0);
+    await advanceTime(60_000);
+
+    expect(locator.listeners.size).toBe(0);
+  });
+
   it('ends the prompts and says why when permission was revoked while away', async () => {
     const { leaveAndReturn, locator } = await renderLocatedApp({ records, position: LOCKER });
 
