@@ -3,8 +3,9 @@
 
 const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
+const EPOCH_YEAR = 1970;
 
-/** Caches every result. The keys are calendar days, of which years of records have a few thousand. */
+/** Caches every result. The keys are calendar days or months, of which years of records have a few thousand. */
 function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
@@ -21,6 +22,12 @@ const toEpochDay = memoize((date: string) => Date.parse(date) / MS_PER_DAY);
 const fromEpochDay = memoize((epochDay: number) =>
   new Date(epochDay * MS_PER_DAY).toISOString().slice(0, 10),
 );
+// An epoch month counts the months since January 1970.
+const toEpochMonth = memoize((date: string) => {
+  const instant = new Date(date);
+  return (instant.getUTCFullYear() - EPOCH_YEAR) * 12 + instant.getUTCMonth();
+});
+const getFirstEpochDay = memoize((epochMonth: number) => Date.UTC(EPOCH_YEAR, epochMonth) / MS_PER_DAY);
 
 export function toLocalDate(instant: Date): string {
   const wallClockMs = instant.getTime() - instant.getTimezoneOffset() * MS_PER_MINUTE;
@@ -45,12 +52,9 @@ export function addDaysToDate(date: string, dayCount: number): string {
 
 /** Clamps the day to the last day of a shorter month. */
 export function addMonthsToDate(date: string, monthCount: number): string {
-  const result = new Date(date);
-  const dayOfMonth = result.getUTCDate();
-  // Day 0 of the following month is the last day of the target month.
-  result.setUTCMonth(result.getUTCMonth() + monthCount + 1, 0);
-  result.setUTCDate(Math.min(dayOfMonth, result.getUTCDate()));
-  return fromEpochDay(result.getTime() / MS_PER_DAY);
+  const epochMonth = toEpochMonth(date) + monthCount;
+  const epochDay = getFirstEpochDay(epochMonth) + Number(date.slice(-2)) - 1;
+  return fromEpochDay(Math.min(epochDay, getFirstEpochDay(epochMonth + 1) - 1));
 }
 
 /** Returns a negative count when `toDate` is before `fromDate`. */
@@ -60,8 +64,7 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
 
 /** Counts month boundaries and ignores the day: 31 January to 1 February is 1. */
 export function countMonthsBetween(fromDate: string, toDate: string): number {
-  const [from, to] = [new Date(fromDate), new Date(toDate)];
-  return (to.getUTCFullYear() - from.getUTCFullYear()) * 12 + to.getUTCMonth() - from.getUTCMonth();
+  return toEpochMonth(toDate) - toEpochMonth(fromDate);
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 import { listTodayOccurrences } from '../../domain/reminder/groups';
 import { getOccurrenceKey } from '../../domain/reminder/occurrence';
@@ -21,7 +21,7 @@ export function TodoSection(): ReactElement | null {
   const t = useTranslation();
   const now = useNow();
   const reminders = useRecords('reminders');
-  const occurrences = useMemo(() => listTodayOccurrences(reminders, now), [reminders, now]);
+  const occurrences = listTodayOccurrences(reminders, now);
   if (reminders.length === 0) return null;
 
   const hiddenCount = occurrences.length - MAX_ROW_COUNT;

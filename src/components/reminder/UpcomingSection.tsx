@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listNextSevenDays } from '../../domain/reminder/groups';
 import { getOccurrenceKey } from '../../domain/reminder/occurrence';
@@ -30,7 +30,7 @@ export function UpcomingSection(): ReactElement | null {
   const t = useTranslation();
   const today = useToday();
   const reminders = useRecords('reminders');
-  const occurrences = useMemo(() => listNextSevenDays(reminders, today), [reminders, today]);
+  const occurrences = listNextSevenDays(reminders, today);
   if (occurrences.length === 0) return null;
 
   const hiddenCount = occurrences.length - MAX_ROW_COUNT;

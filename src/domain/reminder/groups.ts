@@ -1,4 +1,5 @@
 import { addDaysToDate, toLocalDate } from '../localDate';
+import { memoizeLatest } from '../memoizeLatest';
 import type { Reminder } from '../records';
 import { findPendingOccurrence, getFinalOccurrence } from './completion';
 import {
@@ -14,9 +15,9 @@ import { isOccurrenceDate } from './recurrence';
 const UPCOMING_DAY_COUNT = 7;
 
 export interface ReminderGroups {
-  today: Occurrence[];
-  upcoming: Occurrence[];
-  done: Occurrence[];
+  today: readonly Occurrence[];
+  upcoming: readonly Occurrence[];
+  done: readonly Occurrence[];
 }
 
 /** Returns the latest missed occurrence, until the next one is due, and today's when it is pending. */
@@ -28,35 +29,39 @@ function listTodosOfReminder(reminder: Reminder, now: Date): Occurrence[] {
   return occurrences.filter((occurrence) => !isOccurrenceDone(occurrence));
 }
 
+// Home stays mounted under the Reminders list, and both need the next two lists after each change.
+
 /** Returns the pending occurrences of today, led by the overdue ones. */
-export function listTodayOccurrences(reminders: readonly Reminder[], now: Date): Occurrence[] {
-  const overdue: Occurrence[] = [];
-  const remaining: Occurrence[] = [];
-  for (const reminder of reminders.filter(({ done }) => !done)) {
-    for (const occurrence of listTodosOfReminder(reminder, now)) {
-      (isOccurrenceOverdue(occurrence, now) ? overdue : remaining).push(occurrence);
+export const listTodayOccurrences = memoizeLatest(
+  (reminders: readonly Reminder[], now: Date): readonly Occurrence[] => {
+    const overdue: Occurrence[] = [];
+    const remaining: Occurrence[] = [];
+    for (const reminder of reminders.filter(({ done }) => !done)) {
+      for (const occurrence of listTodosOfReminder(reminder, now)) {
+        (isOccurrenceOverdue(occurrence, now) ? overdue : remaining).push(occurrence);
+      }
     }
-  }
-  return [...overdue.sort(compareOccurrences), ...remaining.sort(compareOccurrences)];
-}
+    return [...overdue.sort(compareOccurrences), ...remaining.sort(compareOccurrences)];
+  },
+);
 
 /** Returns each reminder's next pending occurrence, unless that one is today and so among the to-dos. */
-function listUpcomingOccurrences(reminders: readonly Reminder[], today: string): Occurrence[] {
-  const yesterday = addDaysToDate(today, -1);
-  const occurrences: Occurrence[] = [];
-  for (const reminder of reminders) {
-    const occurrence = findPendingOccurrence(reminder, yesterday);
-    if (occurrence && occurrence.date > today) occurrences.push(occurrence);
-  }
-  return occurrences;
-}
+const listUpcomingOccurrences = memoizeLatest(
+  (reminders: readonly Reminder[], today: string): readonly Occurrence[] => {
+    const yesterday = addDaysToDate(today, -1);
+    const occurrences: Occurrence[] = [];
+    for (const reminder of reminders) {
+      const occurrence = findPendingOccurrence(reminder, yesterday);
+      if (occurrence && occurrence.date > today) occurrences.push(occurrence);
+    }
+    return occurrences.sort(compareOccurrences);
+  },
+);
 
 /** Lists tomorrow to 7 days from today. A series appears once, so that a daily one cannot fill the list. */
 export function listNextSevenDays(reminders: readonly Reminder[], today: string): Occurrence[] {
   const lastDate = addDaysToDate(today, UPCOMING_DAY_COUNT);
-  return listUpcomingOccurrences(reminders, today)
-    .filter(({ date }) => date <= lastDate)
-    .sort(compareOccurrences);
+  return listUpcomingOccurrences(reminders, today).filter(({ date }) => date <= lastDate);
 }
 
 function getCompletionSortKey({ reminder, date }: Occurrence): string {
@@ -67,7 +72,7 @@ function getCompletionSortKey({ reminder, date }: Occurrence): string {
 export function groupReminders(reminders: readonly Reminder[], now: Date): ReminderGroups {
   const date = toLocalDate(now);
   const today = listTodayOccurrences(reminders, now);
-  const upcoming = listUpcomingOccurrences(reminders, date).sort(compareOccurrences);
+  const upcoming = listUpcomingOccurrences(reminders, date);
   const pendingReminders = new Set([...today, ...upcoming].map(({ reminder }) => reminder));
   const done: Occurrence[] = [];
   for (const reminder of reminders) {
