@@ -3,8 +3,8 @@ import {
   END_OF_AUDIO_MESSAGE,
   MAX_FRAME_BYTES,
   transcriptMessageSchema,
-  type TranscriptMessage,
 } from '@snapdue/common/transcription';
+import { parseJson } from '../domain/parseJson';
 import type { Transcriber, Transcription, TranscriptionFailure, TranscriptionListener } from './Transcriber';
 
 const MAX_FRAME_SAMPLE_COUNT = MAX_FRAME_BYTES / Int16Array.BYTES_PER_ELEMENT;
@@ -13,14 +13,6 @@ const REFUSALS = new Map<number, TranscriptionFailure>([
   [CLOSE_CODES.busy, 'busy'],
   [CLOSE_CODES.engineUnavailable, 'unavailable'],
 ]);
-
-function parseMessage(data: string): TranscriptMessage | undefined {
-  try {
-    return transcriptMessageSchema.parse(JSON.parse(data));
-  } catch {
-    return undefined;
-  }
-}
 
 function openTranscription(url: string, listener: TranscriptionListener): Transcription {
   const socket = new WebSocket(url);
@@ -48,7 +40,7 @@ function openTranscription(url: string, listener: TranscriptionListener): Transc
   };
   socket.onmessage = ({ data }) => {
     if (isClosed) return;
-    const message = parseMessage(data);
+    const message = transcriptMessageSchema.safeParse(parseJson(data)).data;
     if (message && 'partial' in message) return listener.onPartial(message.partial);
     close();
     if (message) listener.onFinal(message.final);

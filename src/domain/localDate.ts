@@ -1,3 +1,5 @@
+import { formatMinuteOfDay } from './minuteOfDay';
+
 // Dates are `YYYY-MM-DD` and times are `HH:mm`, both wall-clock values. Arithmetic runs in UTC, where
 // every day has 24 hours, so that the device's time zone cannot shift a date.
 
@@ -35,7 +37,7 @@ export function toLocalDate(instant: Date): string {
 }
 
 export function toLocalTime(instant: Date): string {
-  return `${String(instant.getHours()).padStart(2, '0')}:${String(instant.getMinutes()).padStart(2, '0')}`;
+  return formatMinuteOfDay(instant.getHours() * 60 + instant.getMinutes());
 }
 
 /**

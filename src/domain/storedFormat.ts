@@ -11,12 +11,3 @@ const newerVersionSchema = z.object({ version: z.number().gt(FORMAT_VERSION) });
 export function hasNewerVersion(value: unknown): boolean {
   return newerVersionSchema.safeParse(value).success;
 }
-
-/** Returns undefined when `text` is not JSON, so that the caller's schema rejects it. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}

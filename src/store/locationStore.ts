@@ -36,8 +36,8 @@ export function createLocationStore(locator: Locator): StoreApi<LocationState> {
       let restartTimer: ReturnType<typeof setTimeout> | undefined;
       let subscription = startWatch();
 
-      function startWatch(): Promise<(() => void) | void> {
-        return locator.watchFixes(handleFix, handleError).catch(handleError);
+      function startWatch(): Promise<(() => void) | undefined> {
+        return locator.watchFixes(handleFix, handleError).catch(() => void handleError());
       }
 
       function stopWatch(): void {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { getEndInstant } from '../../domain/countdown/timer';
+import { MINUTES_PER_DAY } from '../../domain/minuteOfDay';
 import type { Countdown } from '../../domain/records';
 import { useNow, useToday } from '../../hooks/useClock';
 import { useCountdownActions } from '../../hooks/useCountdownActions';
@@ -14,8 +15,6 @@ import { Emoji } from '../ui/Emoji';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { SheetTitle } from '../ui/SheetTitle';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 function useFinishedText(countdown: Countdown): string {
   const t = useTranslation();

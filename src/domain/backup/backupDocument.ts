@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { parseJson } from '../parseJson';
 import { type CollectionName, RECORD_SCHEMAS, type RecordOf } from '../records';
-import { FORMAT_VERSION, hasNewerVersion, MAX_RECORD_JSON_LENGTH, parseJson } from '../storedFormat';
+import { FORMAT_VERSION, hasNewerVersion, MAX_RECORD_JSON_LENGTH } from '../storedFormat';
 import { BackupError } from './BackupError';
 
 export type Collections = { [Name in CollectionName]: readonly RecordOf<Name>[] };

@@ -10,6 +10,7 @@ import { listUnitAlternatives } from '../countdown/listUnitAlternatives';
 import { GENERAL_TYPE_ID } from '../countdown/types';
 import { toLocalDate } from '../localDate';
 import { toLocationChoice } from '../location';
+import { formatMinuteOfDay, MINUTES_PER_DAY } from '../minuteOfDay';
 import type { ItemCollection } from '../recordRef';
 import type { RecordOf } from '../records';
 import type { Draft, DraftKind, DraftValues } from './Draft';
@@ -58,8 +59,7 @@ export interface DraftSource {
 
 /** The next full hour, or the last minute of the day when that hour is tomorrow. */
 function getDefaultTime(now: Date): string {
-  const nextHour = now.getHours() + 1;
-  return nextHour < 24 ? `${String(nextHour).padStart(2, '0')}:00` : '23:59';
+  return formatMinuteOfDay(Math.min((now.getHours() + 1) * 60, MINUTES_PER_DAY - 1));
 }
 
 function buildValues({ kind, fields }: DraftSource, now: Date): DraftValues {

@@ -1,5 +1,6 @@
 import { recognizedItemSchema } from '@snapdue/common/recognition';
 import { z } from 'zod';
+import { parseJson } from '../parseJson';
 import type { DraftSource } from './createDraft';
 import { DRAFT_KINDS } from './Draft';
 
@@ -14,14 +15,6 @@ const envelopeSchema = z
     additionalItems: z.array(z.unknown()).catch([]),
   })
   .catch({ kind: 'reminder', additionalItems: [] });
-
-function parseJson(rawJson: string): unknown {
-  try {
-    return JSON.parse(rawJson);
-  } catch {
-    return undefined;
-  }
-}
 
 /** An invalid first item fails the whole result. An invalid additional item is left out and counted. */
 export function parseRecognition(rawJson: string): ParsedRecognition {

@@ -1,4 +1,5 @@
-import { FORMAT_VERSION, parseJson } from '../../domain/storedFormat';
+import { parseJson } from '../../domain/parseJson';
+import { FORMAT_VERSION } from '../../domain/storedFormat';
 import type { KeyValueStorage } from './KeyValueStorage';
 import {
   getRowKey,

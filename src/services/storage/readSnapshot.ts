@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { hasNewerVersion, parseJson } from '../../domain/storedFormat';
+import { parseJson } from '../../domain/parseJson';
+import { hasNewerVersion } from '../../domain/storedFormat';
 import type { KeyValueStorage } from './KeyValueStorage';
 import {
   getRowKey,

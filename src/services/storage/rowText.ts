@@ -1,4 +1,4 @@
-import { parseJson } from '../../domain/storedFormat';
+import { parseJson } from '../../domain/parseJson';
 
 /** A JSON array with one record on each line. `JSON.stringify` escapes the line breaks inside a record. */
 export function joinRow(recordJsons: readonly string[]): string {
