@@ -65,3 +65,6 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   caption: 1.6,
   micro: 1.2,
 };
+
+/** The cap for text that can neither wrap nor widen, such as a bar's title or a time column. */
+export const CONFINED_TEXT_MAX_FONT_SCALE = 1.2;

@@ -10,6 +10,7 @@ import { Icon } from '../ui/Icon';
 import { SheetTitle } from '../ui/SheetTitle';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 import { useCapture } from './useCapture';
 
 interface CaptureTileProps {
@@ -23,6 +24,7 @@ function CaptureTile({ source, icon, onChoose }: CaptureTileProps): ReactElement
   const styles = useStyles();
   const { closeSheet } = useOverlay();
   const runIfOnline = useOnlineGuard();
+  const isNarrow = useIsNarrowLayout();
   const isOnline = useDevice((state) => state.isOnline);
   const isBlocked = !isOnline && source !== 'manual';
   const isPrimary = source === (isOnline ? 'camera' : 'manual');
@@ -33,15 +35,17 @@ function CaptureTile({ source, icon, onChoose }: CaptureTileProps): ReactElement
   return (
     <Touchable
       onPress={source === 'manual' ? choose : () => runIfOnline(choose)}
-      style={[styles.tile, isPrimary && styles.primaryTile]}
+      style={[styles.tile, isNarrow ? styles.wideTile : styles.halfTile, isPrimary && styles.primaryTile]}
     >
       <Icon name={isBlocked ? 'cloud-offline-outline' : icon} size={26} color={color} />
-      <Text variant="button" color={color} style={styles.title}>
-        {t(`capture.sources.${source}.title`)}
-      </Text>
-      <Text variant="caption" color={isPrimary ? 'onAccent' : 'textMuted'}>
-        {t(isBlocked ? 'common.needsInternet' : `capture.sources.${source}.hint`)}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="button" color={color}>
+          {t(`capture.sources.${source}.title`)}
+        </Text>
+        <Text variant="caption" color={isPrimary ? 'onAccent' : 'textMuted'}>
+          {t(isBlocked ? 'common.needsInternet' : `capture.sources.${source}.hint`)}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -50,14 +54,15 @@ function CaptureSheet(): ReactElement {
   const t = useTranslation();
   const styles = useStyles();
   const capture = useCapture();
+  const rowStyle = useIsNarrowLayout() ? styles.column : styles.row;
   return (
     <>
       <SheetTitle title={t('capture.title')} />
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <CaptureTile source="camera" icon="camera" onChoose={capture.openCamera} />
         <CaptureTile source="library" icon="images-outline" onChoose={capture.openLibrary} />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <CaptureTile source="voice" icon="mic-outline" onChoose={capture.openVoice} />
         <CaptureTile source="manual" icon="create-outline" onChoose={capture.openManual} />
       </View>
@@ -74,7 +79,10 @@ export function useCaptureSheet(): () => void {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.md },
-  tile: { flex: 1, padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.fill },
+  column: { gap: SPACING.md },
+  tile: { gap: SPACING.lg, padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.fill },
+  halfTile: { flex: 1 },
+  wideTile: { flexDirection: 'row', alignItems: 'center' },
   primaryTile: { backgroundColor: colors.accent },
-  title: { marginTop: SPACING.lg },
+  texts: { flexShrink: 1 },
 }));

@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/useStores';
 import { useFormatter, useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../../theme/icons';
 import { SPACING } from '../../theme/spacing';
+import { CONFINED_TEXT_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatClock } from '../../utils/formatClock';
 import { joinDetails } from '../../utils/joinDetails';
 import { Emoji } from '../ui/Emoji';
@@ -122,7 +123,7 @@ export function TimerScreen({ countdown }: { countdown: Countdown }): ReactEleme
           <Text
             color="textMuted"
             align="center"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
             style={{ maxWidth: ringSize * 0.72 }}
           >
             {joinDetails(

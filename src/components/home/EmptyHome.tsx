@@ -12,6 +12,7 @@ import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
 function CardFan(): ReactElement {
   const styles = useStyles();
@@ -36,10 +37,11 @@ export function EmptyHome(): ReactElement {
   const t = useTranslation();
   const styles = useStyles();
   const capture = useCapture();
+  const isNarrow = useIsNarrowLayout();
   const isOnline = useDevice((state) => state.isOnline);
   return (
     <View style={styles.container}>
-      <CardFan />
+      {!isNarrow && <CardFan />}
       <Text variant="title" role="heading" align="center">
         {t('home.empty.title')}
       </Text>

@@ -7,12 +7,14 @@ import { openRecord } from '../../hooks/navigation';
 import { usePrompts } from '../../hooks/usePrompts';
 import { useRecords } from '../../hooks/useRecords';
 import { useTranslation } from '../../hooks/useTranslation';
+import { joinDetails } from '../../utils/joinDetails';
 import { RecordThumbnail } from '../photo/RecordThumbnail';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
 const MAX_ROW_COUNT = 5;
 
@@ -21,15 +23,18 @@ function openPickupList(): void {
 }
 
 function PickupRow({ pickup }: { pickup: Pickup }): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
-      title={pickup.pointName}
-      subtitle={pickup.carrier}
+      title={isNarrow ? pickup.code : pickup.pointName}
+      subtitle={joinDetails(isNarrow && pickup.pointName, pickup.carrier)}
       leading={<RecordThumbnail tone="pickup" photoUri={pickup.photoUri} />}
       trailing={
-        <Text variant="section" align="right" style={styles.code}>
-          {pickup.code}
-        </Text>
+        !isNarrow && (
+          <Text variant="section" align="right" style={styles.code}>
+            {pickup.code}
+          </Text>
+        )
       }
       onPress={() => openRecord({ collection: 'pickups', id: pickup.id })}
     />

@@ -11,11 +11,12 @@ import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 import { useHoursText } from './useHoursText';
 
 const MAX_TILE_COUNT = 8;
-// Part of a third tile shows that the row scrolls.
-const MAX_VISIBLE_TILE_COUNT = 2.15;
+// Part of the next tile shows that the row scrolls.
+const PARTIAL_TILE_FRACTION = 0.15;
 
 function PlaceTile({ place, width }: { place: Place; width: number }): ReactElement {
   const caption = useHoursText().describeToday(place.hours) ?? place.features;
@@ -39,9 +40,11 @@ function PlaceTile({ place, width }: { place: Place; width: number }): ReactElem
 export function PlacesSection(): ReactElement | null {
   const t = useTranslation();
   const rowWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const isNarrow = useIsNarrowLayout();
   const places = useRecords('places').slice(-MAX_TILE_COUNT).reverse();
   if (places.length === 0) return null;
-  const tileWidth = (rowWidth + SPACING.sm) / Math.min(places.length, MAX_VISIBLE_TILE_COUNT) - SPACING.sm;
+  const visibleTileCount = Math.min(places.length, (isNarrow ? 1 : 2) + PARTIAL_TILE_FRACTION);
+  const tileWidth = (rowWidth + SPACING.sm) / visibleTileCount - SPACING.sm;
 
   return (
     <Section

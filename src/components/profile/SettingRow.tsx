@@ -3,6 +3,7 @@ import type { IconName } from '../../theme/icons';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
 interface SettingRowProps {
   icon: IconName;
@@ -12,13 +13,15 @@ interface SettingRowProps {
 }
 
 export function SettingRow({ icon, title, value, onPress }: SettingRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       title={title}
+      subtitle={isNarrow ? value : undefined}
       leading={<Icon name={icon} size={22} />}
       trailing={
         <>
-          {value && (
+          {value && !isNarrow && (
             <Text variant="caption" color="textMuted">
               {value}
             </Text>

@@ -9,6 +9,7 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
 interface StatCardProps {
   collection: 'reminders' | 'pickups' | 'places';
@@ -18,15 +19,16 @@ interface StatCardProps {
 
 function StatCard({ collection, tone, count }: StatCardProps): ReactElement {
   const label = useTranslation()(`profile.stats.${collection}`, { count });
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       aria-label={`${count} ${label}`}
       onPress={() => router.push(`/${collection}`)}
-      style={styles.cell}
+      style={!isNarrow && styles.cell}
     >
-      <Card style={styles.card}>
+      <Card style={[styles.card, isNarrow && styles.wideCard]}>
         <IconTile tone={tone} size={32} />
-        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={!isNarrow && styles.count}>
           {count}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
@@ -42,8 +44,9 @@ export function StatCards(): ReactElement {
   const reminders = useRecords('reminders').filter(({ done }) => !done);
   const pickups = useRecords('pickups').filter(({ status }) => status === 'pending');
   const places = useRecords('places');
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={styles.row}>
+    <View style={isNarrow ? styles.column : styles.row}>
       <StatCard collection="reminders" tone="general" count={reminders.length} />
       <StatCard collection="pickups" tone="pickup" count={pickups.length} />
       <StatCard collection="places" tone="place" count={places.length} />
@@ -53,7 +56,9 @@ export function StatCards(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  column: { gap: SPACING.sm },
   cell: { flex: 1 },
   card: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingVertical: SPACING.md },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   count: { marginTop: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import type { ScheduleEntry } from '../../domain/schedule/entries';
 import { useOpenForm } from '../../hooks/useOpenForm';
 import { useDevice } from '../../hooks/useStores';
 import { useFormatter, useTranslation } from '../../hooks/useTranslation';
+import { CONFINED_TEXT_MAX_FONT_SCALE } from '../../theme/typography';
 import { CountdownRow } from '../countdown/CountdownRow';
 import { OccurrenceRow } from '../reminder/OccurrenceRow';
 import { RowGroup } from '../ui/Card';
@@ -22,7 +23,11 @@ export function AgendaEntryRow({ entry }: { entry: ScheduleEntry }): ReactElemen
   const minWidth = useTimeColumnWidth();
   const timeColumn = (
     <View style={{ minWidth }}>
-      <Text variant="captionStrong" color={entry.time ? 'text' : 'textMuted'} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="captionStrong"
+        color={entry.time ? 'text' : 'textMuted'}
+        maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
+      >
         {entry.time ? formatTime(entry.time) : t('common.allDay')}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { useToday } from '../../hooks/useClock';
 import { useFormatter, useTranslation } from '../../hooks/useTranslation';
 import type { ColorToken } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/spacing';
+import { CONFINED_TEXT_MAX_FONT_SCALE } from '../../theme/typography';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { joinDetails } from '../../utils/joinDetails';
 import { Card } from '../ui/Card';
@@ -12,7 +13,6 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const DOT_SIZE = 5;
-const MAX_FONT_SCALE = 1.25;
 
 interface DayCellProps {
   date: string;
@@ -51,7 +51,7 @@ function DayCell({ date, tones, isSelected, isOutsideMonth, onSelect }: DayCellP
         <Text
           variant={isOutsideMonth ? 'body' : 'label'}
           color={getTextColor()}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
         >
           {Number(date.slice(-2))}
         </Text>
@@ -87,7 +87,7 @@ export function CalendarCard({ weeks, schedule, selectedDate, onSelect }: Calend
             variant="captionStrong"
             color="textMuted"
             align="center"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
             style={styles.weekday}
           >
             {formatDate(date, 'weekdayInitial')}

@@ -6,6 +6,7 @@ import { useOpenForm } from '../../hooks/useOpenForm';
 import { useDevice } from '../../hooks/useStores';
 import { useFormatter, useTranslation } from '../../hooks/useTranslation';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
+import { CONFINED_TEXT_MAX_FONT_SCALE } from '../../theme/typography';
 import { createThemedStyles } from '../../theme/useTheme';
 import { padTwoDigits } from '../../utils/formatClock';
 import { CountdownRow } from '../countdown/CountdownRow';
@@ -44,7 +45,7 @@ export function TimelineSlot({ date, hour, entry, isFirstOfHour }: TimelineSlotP
       <Text
         variant="captionStrong"
         color={isCurrentHour ? 'accent' : 'textMuted'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
         style={[styles.label, { width: labelWidth }]}
       >
         {isFirstOfHour && label}

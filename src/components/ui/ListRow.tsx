@@ -4,6 +4,7 @@ import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   title: string;
@@ -28,6 +29,7 @@ export function ListRow({
   trailingControl,
   ...pressableProps
 }: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const bodyStyle = [styles.body, !leadingControl && styles.insetStart, !trailingControl && styles.insetEnd];
   const content = (
     <>
@@ -36,13 +38,13 @@ export function ListRow({
         <Text
           variant="label"
           color={isCompleted ? 'textMuted' : 'text'}
-          numberOfLines={2}
+          numberOfLines={isNarrow ? 4 : 2}
           style={isCompleted && styles.completed}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color={subtitleColor} numberOfLines={2}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={isNarrow ? 5 : 3}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/spacing';
+import { CONFINED_TEXT_MAX_FONT_SCALE } from '../../theme/typography';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
-const MAX_FONT_SCALE = 1.2;
 const MAX_REGULAR_SIZE_OPTION_COUNT = 3;
 
 interface SegmentedControlProps<Value extends string> {
@@ -22,8 +23,10 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasManyOptions = options.length > MAX_REGULAR_SIZE_OPTION_COUNT;
+  const isGrid = useIsNarrowLayout() && hasManyOptions;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isGrid && styles.grid]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,13 +35,13 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isGrid && styles.gridSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text
-                variant={options.length > MAX_REGULAR_SIZE_OPTION_COUNT ? 'captionStrong' : 'label'}
+                variant={hasManyOptions && !isGrid ? 'captionStrong' : 'label'}
                 color={isSelected ? 'text' : 'textMuted'}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
@@ -56,6 +59,8 @@ const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.fill },
   // A segment starts from its label's width, so that a long label fits on a narrow screen.
   segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  grid: { flexWrap: 'wrap', borderRadius: MIN_TOUCH_SIZE / 2 },
+  gridSegment: { flexBasis: '50%' },
   thumb: {
     flex: 1,
     alignItems: 'center',

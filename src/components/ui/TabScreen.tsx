@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getTabBarClearance } from '../../constants/layout';
 import { useToastClearance } from '../../hooks/useToastClearance';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
+import { CONFINED_TEXT_MAX_FONT_SCALE } from '../../theme/typography';
 import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { Text } from './Text';
 
@@ -27,7 +28,13 @@ export function TabScreen({ overline, title, actions, children }: TabScreenProps
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top + SPACING.md }]}>
         <View style={styles.titles}>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
+          >
             {overline}
           </Text>
           <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../hooks/navigation';
 import { useTranslation } from '../../hooks/useTranslation';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../theme/spacing';
+import { CONFINED_TEXT_MAX_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -40,6 +41,7 @@ export function TopAppBar({
         color={isOverMedia ? 'onMedia' : 'text'}
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
         style={styles.title}
       >
         {title}
