@@ -1,15 +1,18 @@
-import { changeDraftValues, type Draft, type DraftField, type DraftValues } from '../domain/draft/Draft';
+import {
+  changeDraftValues,
+  type Draft,
+  type DraftField,
+  type DraftValues,
+  type FieldStatus,
+} from '../domain/draft/Draft';
+import { findPastField } from '../domain/draft/findPastField';
 import { validateDraft } from '../domain/draft/validateDraft';
+import { useNow } from './useClock';
 import { useRecords } from './useRecords';
 import { useStores } from './useStores';
 import { useTranslation } from './useTranslation';
 
 type TextFieldName = { [Field in DraftField]: string extends DraftValues[Field] ? Field : never }[DraftField];
-
-interface FieldStatus {
-  error: string | undefined;
-  isUncertain: boolean;
-}
 
 export interface DraftEditor {
   draft: Draft;
@@ -25,6 +28,7 @@ export function useDraftEditor(draft: Draft): DraftEditor {
   const t = useTranslation();
   const { drafts } = useStores();
   const errors = validateDraft(draft, useRecords('pickups'));
+  const pastField = findPastField(draft, useNow());
 
   // Reads the store, because a sheet calls this later, when `draft` may be out of date.
   function change(changes: Partial<DraftValues>): void {
@@ -40,8 +44,13 @@ export function useDraftEditor(draft: Draft): DraftEditor {
     return t(`form.errors.${error.type}`, error);
   }
 
+  function getWarning(field: DraftField): string | undefined {
+    if (field === pastField) return t(`form.alreadyPassed.${field}`);
+    return draft.uncertainFields.includes(field) ? t('form.checkThis') : undefined;
+  }
+
   function getStatus(field: DraftField): FieldStatus {
-    return { error: getErrorMessage(field), isUncertain: draft.uncertainFields.includes(field) };
+    return { error: getErrorMessage(field), warning: getWarning(field) };
   }
 
   return {

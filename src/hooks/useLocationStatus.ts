@@ -12,6 +12,8 @@ interface LocationStatus {
   status: Restriction | 'granted' | 'noFix';
   /** What keeps the app from reading the position, if anything. */
   restriction: Restriction | undefined;
+  /** Access is granted, or saving will ask for it. */
+  canLocate: boolean;
   /** What the user can do about the status. */
   accessAction: 'allow' | 'turnOn' | 'settings';
   runAccessAction(): void;
@@ -36,20 +38,16 @@ export function useLocationStatus(): LocationStatus {
   const { requestAccess, refreshAccess } = location.getInitialState();
   const restriction = useRestriction();
   const grantedStatus = useLocation((state) => (state.isAwaitingFix ? 'noFix' : 'granted'));
-  const status = restriction ?? grantedStatus;
+  const status: LocationStatus['status'] = restriction ?? grantedStatus;
+  const state = { status, restriction, canLocate: !restriction || restriction === 'notAsked' };
 
   if (status === 'notAsked')
-    return { status, restriction, accessAction: 'allow', runAccessAction: () => void requestAccess() };
+    return { ...state, accessAction: 'allow', runAccessAction: () => void requestAccess() };
   if (status === 'servicesOff') {
     const runAccessAction = (): void => void services.locator.enableServices().then(refreshAccess);
-    return { status, restriction, accessAction: 'turnOn', runAccessAction };
+    return { ...state, accessAction: 'turnOn', runAccessAction };
   }
-  return {
-    status,
-    restriction,
-    accessAction: 'settings',
-    runAccessAction: () => void services.openSystemSettings(),
-  };
+  return { ...state, accessAction: 'settings', runAccessAction: () => void services.openSystemSettings() };
 }
 
 /** Android's quick settings turn location off without taking the app out of the foreground. */

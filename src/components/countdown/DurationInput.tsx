@@ -1,11 +1,13 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { FieldStatus } from '../../domain/draft/Draft';
 import { DURATION_UNITS, joinDuration, splitDuration, type DurationParts } from '../../domain/duration';
 import { useTranslation } from '../../hooks/useTranslation';
 import { RADIUS, SPACING } from '../../theme/spacing';
+import { CONFINED_TEXT_MAX_FONT_SCALE } from '../../theme/typography';
 import { createThemedStyles } from '../../theme/useTheme';
 import { padTwoDigits } from '../../utils/formatClock';
-import { FieldMessage, type FieldStatus } from '../ui/FieldRow';
+import { FieldMessage } from '../ui/FieldRow';
 import { Text } from '../ui/Text';
 import { TextInput } from '../ui/TextInput';
 
@@ -56,7 +58,12 @@ export function DurationInput({ durationSec, onChange, ...status }: DurationInpu
                 }}
                 style={[styles.input, unit === focusedUnit && styles.focusedInput]}
               />
-              <Text aria-hidden variant="caption" color="textMuted">
+              <Text
+                aria-hidden
+                variant="caption"
+                color="textMuted"
+                maxFontSizeMultiplier={CONFINED_TEXT_MAX_FONT_SCALE}
+              >
                 {t(`countdown.unitLabels.${unit}`)}
               </Text>
             </View>

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CountdownType } from '../../domain/records';
 import { useCountdownTypes } from '../../hooks/useCountdownTypes';
+import { useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { RADIUS, SPACING } from '../../theme/spacing';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -11,6 +12,7 @@ import { Emoji } from '../ui/Emoji';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
 interface TypeGridProps {
   selectedTypeId: string;
@@ -20,14 +22,24 @@ interface TypeGridProps {
 export function TypeGrid({ selectedTypeId, onSelect }: TypeGridProps): ReactElement {
   const t = useTranslation();
   const styles = useStyles();
+  const { countdownTypes } = useStores();
   const types = useCountdownTypes();
+  const isNarrow = useIsNarrowLayout();
+  const cellStyle = [styles.cell, isNarrow && styles.wideCell];
   const editableType = types.find(({ id, builtIn }) => id === selectedTypeId && !builtIn);
+
+  // The user creates a type from this grid in order to start it.
+  const selectAddedType = useEffectEvent((storedTypes: readonly CountdownType[]) => {
+    const addedType = storedTypes.find((stored) => !types.some(({ id }) => id === stored.id));
+    if (addedType && addedType.id !== selectedTypeId) onSelect(addedType);
+  });
+  useEffect(() => countdownTypes.subscribe(({ records }) => selectAddedType(records)), [countdownTypes]);
 
   return (
     <View>
       <View style={styles.grid}>
         {types.map((type) => (
-          <View key={type.id} style={styles.cell}>
+          <View key={type.id} style={cellStyle}>
             <Touchable
               role="radio"
               aria-checked={type.id === selectedTypeId}
@@ -42,7 +54,7 @@ export function TypeGrid({ selectedTypeId, onSelect }: TypeGridProps): ReactElem
             </Touchable>
           </View>
         ))}
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <Touchable onPress={() => router.push('/countdown-type')} style={[styles.tile, styles.newTile]}>
             <Icon name="add" size={30} color="textMuted" />
             <Text variant="captionStrong" color="textMuted" align="center">
@@ -68,6 +80,7 @@ export function TypeGrid({ selectedTypeId, onSelect }: TypeGridProps): ReactElem
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', padding: SPACING.xs },
+  wideCell: { width: '50%' },
   tile: {
     flexGrow: 1,
     minHeight: 84,

@@ -10,7 +10,7 @@ import { DurationChips } from '../countdown/DurationChips';
 import { DurationInput } from '../countdown/DurationInput';
 import { TypeGrid } from '../countdown/TypeGrid';
 import { RowGroup } from '../ui/Card';
-import { TextField } from '../ui/FieldRow';
+import { WrappingTextField } from '../ui/FieldRow';
 import { Section } from '../ui/Section';
 
 const GENERAL_QUICK_DURATIONS_SEC = [60, 300, 600, 1800];
@@ -53,7 +53,7 @@ export function CountdownFields({ editor, isCompact }: CountdownFieldsProps): Re
           durationSec={values.durationSec}
           onChange={changeDuration}
         />
-        <TextField {...bindText('title')} label={t('form.label')} placeholder={typeName} />
+        <WrappingTextField {...bindText('title')} label={t('form.label')} placeholder={typeName} />
       </RowGroup>
     </View>
   );

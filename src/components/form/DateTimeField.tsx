@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import type { FieldStatus } from '../../domain/draft/Draft';
 import { toInstant, toLocalDate, toLocalTime } from '../../domain/localDate';
 import { useToday } from '../../hooks/useClock';
 import { useDevice, useServices } from '../../hooks/useStores';
 import { useFormatter, useLanguageTag } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
-import { ValueField, type FieldStatus } from '../ui/FieldRow';
+import { ValueField } from '../ui/FieldRow';
 
 // A time is picked on a day without a daylight-saving change, and a date at an hour that always exists.
 // The day is in this year, because Hermes and the native picker disagree about a zone's past offsets.

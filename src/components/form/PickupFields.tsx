@@ -3,7 +3,7 @@ import type { DraftEditor } from '../../hooks/useDraftEditor';
 import { useTranslation } from '../../hooks/useTranslation';
 import { LocationField } from '../location/LocationField';
 import { RowGroup } from '../ui/Card';
-import { TextField } from '../ui/FieldRow';
+import { TextField, WrappingTextField } from '../ui/FieldRow';
 
 export function PickupFields({ editor }: { editor: DraftEditor }): ReactElement {
   const t = useTranslation();
@@ -18,7 +18,7 @@ export function PickupFields({ editor }: { editor: DraftEditor }): ReactElement 
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <TextField
+      <WrappingTextField
         {...bindText('title')}
         label={t('form.pointName')}
         placeholder={t('form.pointNameHint')}

@@ -3,14 +3,14 @@ import type { DraftEditor } from '../../hooks/useDraftEditor';
 import { useTranslation } from '../../hooks/useTranslation';
 import { LocationField } from '../location/LocationField';
 import { RowGroup } from '../ui/Card';
-import { TextField } from '../ui/FieldRow';
+import { TextField, WrappingTextField } from '../ui/FieldRow';
 
 export function PlaceFields({ editor }: { editor: DraftEditor }): ReactElement {
   const t = useTranslation();
   const { bindText } = editor;
   return (
     <RowGroup>
-      <TextField
+      <WrappingTextField
         {...bindText('title')}
         label={t('form.name')}
         placeholder={t('form.placeNameHint')}

@@ -4,7 +4,7 @@ import { addDaysToDate, addMonthsToDate } from '../../domain/localDate';
 import type { DraftEditor } from '../../hooks/useDraftEditor';
 import { useTranslation } from '../../hooks/useTranslation';
 import { RowGroup } from '../ui/Card';
-import { TextField, ValueField } from '../ui/FieldRow';
+import { TextField, ValueField, WrappingTextField } from '../ui/FieldRow';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ToggleRow } from '../ui/ToggleRow';
@@ -101,7 +101,7 @@ export function ReminderFields({ editor, isCompact }: FieldProps & { isCompact: 
 
   return (
     <RowGroup>
-      <TextField
+      <WrappingTextField
         {...bindText('title')}
         label={t('form.title')}
         placeholder={t('form.titleHint')}
@@ -116,15 +116,14 @@ export function ReminderFields({ editor, isCompact }: FieldProps & { isCompact: 
       />
       {(!isCompact || values.allDay || initialValues.allDay) && (
         <ToggleRow
+          isField
           label={t('common.allDay')}
           value={values.allDay}
           onChange={(allDay) => change({ allDay })}
         />
       )}
       {values.allDay ? (
-        timeStatus.isUncertain && (
-          <ValueField {...timeStatus} label={t('form.time')} value={t('common.allDay')} />
-        )
+        timeStatus.warning && <ValueField {...timeStatus} label={t('form.time')} value={t('common.allDay')} />
       ) : (
         <DateTimeField
           {...timeStatus}
@@ -138,7 +137,11 @@ export function ReminderFields({ editor, isCompact }: FieldProps & { isCompact: 
       <RepeatField editor={editor} />
       {values.repeat !== 'none' && <RepeatUntilField editor={editor} />}
       {isShown('placeName') && (
-        <TextField {...bindText('placeName')} label={t('form.placeName')} placeholder={t('form.optional')} />
+        <WrappingTextField
+          {...bindText('placeName')}
+          label={t('form.placeName')}
+          placeholder={t('form.optional')}
+        />
       )}
       {isShown('note') && (
         <TextField {...bindText('note')} multiline label={t('form.note')} placeholder={t('form.optional')} />

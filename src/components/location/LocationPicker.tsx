@@ -35,12 +35,11 @@ export function LocationPicker({
 }: LocationPickerProps): ReactElement {
   const t = useTranslation();
   const showOptions = useOptionSheet();
-  const { restriction, accessAction, runAccessAction } = useLocationStatus();
+  const { restriction, canLocate, accessAction, runAccessAction } = useLocationStatus();
   useAccessRefreshOnFocus();
   const records = { places: useRecords('places'), pickups: useRecords('pickups') };
   const savedLocations = listSavedLocations(records, name, recordId);
 
-  const canLocate = !restriction || restriction === 'notAsked';
   // The draft keeps `current`, so that the default returns when the user allows location.
   const type = choice.type === 'current' && !canLocate ? 'none' : choice.type;
   const currentLabel = t(restriction ? 'location.choices.currentIfAllowed' : 'location.choices.current');

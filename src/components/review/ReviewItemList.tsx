@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../domain/draft/Draft';
+import { findPastField } from '../../domain/draft/findPastField';
 import { validateDraft } from '../../domain/draft/validateDraft';
-import { useToday } from '../../hooks/useClock';
+import { useToday, useNow } from '../../hooks/useClock';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { openReviewedDraft } from '../../hooks/useOpenForm';
 import { useRecords } from '../../hooks/useRecords';
 import { useOverlay, useStores } from '../../hooks/useStores';
@@ -10,6 +13,7 @@ import { useFormatter, useTranslation } from '../../hooks/useTranslation';
 import { SPACING } from '../../theme/spacing';
 import { joinDetails } from '../../utils/joinDetails';
 import { DraftFields } from '../form/DraftFields';
+import { LocationField } from '../location/LocationField';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -29,11 +33,8 @@ function useSummary({ values }: Draft): string {
   const repeatText = values.repeatUntil
     ? t('reminder.repeatsUntil', { repeat, date: formatDate(values.repeatUntil, 'short') })
     : repeat;
-  return joinDetails(
-    !values.allDay && formatTime(values.time),
-    formatDay(values.date, today),
-    values.repeat !== 'none' && repeatText,
-  );
+  const timing = joinDetails(!values.allDay && formatTime(values.time), formatDay(values.date, today));
+  return values.repeat === 'none' ? timing : `${timing}\n${repeatText}`;
 }
 
 function ReviewItem({ draft, position }: { draft: Draft; position: string }): ReactElement {
@@ -41,12 +42,17 @@ function ReviewItem({ draft, position }: { draft: Draft; position: string }): Re
   const { showToast } = useOverlay();
   const { update } = useStores().drafts.getInitialState();
   const summary = useSummary(draft);
+  const editor = useDraftEditor(draft);
+  const pastField = findPastField(draft, useNow());
+  const { canLocate } = useLocationStatus();
   const hasErrors = Object.keys(validateDraft(draft, useRecords('pickups'))).length > 0;
   // An item with an error opens by itself, and stays open while the user corrects it.
   const [isExpanded, setIsExpanded] = useState(hasErrors);
   if (hasErrors && !isExpanded) setIsExpanded(true);
   const { kind, title } = draft.values;
-  const isUncertain = draft.uncertainFields.length > 0;
+  const isUncertain = draft.uncertainFields.length > 0 || pastField !== undefined;
+  // Saving takes the device's position by default, which is wrong for a parcel message that is read at home.
+  const showsLocation = !isExpanded && canLocate && (kind === 'pickup' || kind === 'place');
 
   function dropItem(): void {
     update(draft.id, { reviewId: undefined });
@@ -76,6 +82,7 @@ function ReviewItem({ draft, position }: { draft: Draft; position: string }): Re
           }
           onPress={() => setIsExpanded(!isExpanded)}
         />
+        {showsLocation && <LocationField editor={editor} />}
       </RowGroup>
       {isExpanded && (
         <>

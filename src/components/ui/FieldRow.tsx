@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTranslation } from '../../hooks/useTranslation';
+import type { FieldStatus } from '../../domain/draft/Draft';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,14 +10,8 @@ import { Touchable } from './Touchable';
 const LABEL_WIDTH = 92;
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.25;
 
-export interface FieldStatus {
-  error?: string;
-  isUncertain?: boolean;
-}
-
-export function FieldMessage({ error, isUncertain }: FieldStatus): ReactElement | null {
-  const t = useTranslation();
-  if (!error && !isUncertain) return null;
+export function FieldMessage({ error, warning }: FieldStatus): ReactElement | null {
+  if (!error && !warning) return null;
   const color = error ? 'accent' : 'onWarning';
   return (
     <View style={styles.message}>
@@ -28,7 +22,7 @@ export function FieldMessage({ error, isUncertain }: FieldStatus): ReactElement 
         role={error ? 'alert' : undefined}
         style={styles.messageText}
       >
-        {error ?? t('form.checkThis')}
+        {error ?? warning}
       </Text>
     </View>
   );
@@ -55,15 +49,28 @@ export function FieldRow({ label, children, ...status }: FieldRowProps): ReactEl
   );
 }
 
-export function TextField({ error, isUncertain, ...input }: FieldStatus & TextInputProps): ReactElement {
+export function TextField({ error, warning, ...input }: FieldStatus & TextInputProps): ReactElement {
   return (
-    <FieldRow label={input.label} error={error} isUncertain={isUncertain}>
+    <FieldRow label={input.label} error={error} warning={warning}>
       <TextInput
         returnKeyType={input.multiline ? 'default' : 'done'}
         style={input.multiline && styles.multiline}
         {...input}
       />
     </FieldRow>
+  );
+}
+
+/** A field without line breaks whose text wraps, so that a long title is visible in full. */
+export function WrappingTextField({ onChangeText, ...field }: FieldStatus & TextInputProps): ReactElement {
+  return (
+    <TextField
+      {...field}
+      multiline
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      onChangeText={(text) => onChangeText?.(text.replace(/[\r\n]+/g, ' '))}
+    />
   );
 }
 

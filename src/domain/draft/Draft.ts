@@ -44,6 +44,13 @@ export interface DraftValues {
 
 export type DraftField = keyof DraftValues;
 
+/** The messages shown beside a field. */
+export interface FieldStatus {
+  error?: string;
+  /** A doubt about the value, which does not block saving. */
+  warning?: string;
+}
+
 /** An item that is being reviewed, created or edited. */
 export interface Draft {
   id: string;

@@ -54,6 +54,17 @@ it('creates a type with a name, an emoji and its durations', async () => {
   expect(screen.getByRole('radio', { name: 'Pizza' })).toBeOnTheScreen();
 });
 
+it('selects a type that was just created', async () => {
+  const app = await openCountdownForm();
+  await press('New type');
+  await typeText('Name', 'Pizza');
+  await press('Save');
+
+  await press('Start');
+
+  expect(app.getRecords('countdowns')[0].label).toBe('Pizza');
+});
+
 it('offers no fifth quick duration', async () => {
   const type = buildCountdownType({ id: 'eggs', quickDurationsSec: [60, 120, 180, 240] });
 

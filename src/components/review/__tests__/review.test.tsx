@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCountdown, buildPickup } from '../../../../test/buildRecords';
 import { createRecognizerAnswering } from '../../../../test/fakes/createFakeRecognizer';
 import { recognizePhoto } from '../../../../test/photoFlow';
+import { LOCKER } from '../../../../test/positions';
 import { advanceTime, press, renderApp, typeText } from '../../../../test/renderApp';
+import { renderLocatedApp } from '../../../../test/renderLocatedApp';
 import { getRemainingSec } from '../../../domain/countdown/timer';
 
 const buildPickupItem = (code) => ({ kind: 'pickup', fields: { code, pointName: 'Locker 12' } });
@@ -111,6 +113,20 @@ describe('editing', () => {
     expect(screen.getByLabelText('Note')).toBeOnTheScreen();
   });
 
+  it('says that a recognised date has passed', async () => {
+    await review({ kind: 'reminder', fields: { title: 'Gas bill', date: '2027-03-05' } });
+
+    expect(screen.getByText('This day has passed')).toBeOnTheScreen();
+  });
+
+  it('replaces a line break that is pasted into a title', async () => {
+    await review({ kind: 'reminder', fields: { title: 'Rent', date: '2027-04-01' } });
+
+    await typeText('Title', 'April\r\nrent');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('April rent');
+  });
+
   it('asks to check a medicine schedule against the label', async () => {
     const fields = {
       title: 'Amoxicillin',
@@ -137,6 +153,20 @@ describe('several items', () => {
     await press('Save 2 items');
 
     expect(app.getRecords('pickups').map(({ code }) => code)).toEqual(['111', '333']);
+  });
+
+  it('lets the user change the location of each pickup without opening it', async () => {
+    const body = { ...buildPickupItem('111'), additionalItems: [buildPickupItem('222')] };
+    const services = { recognizer: createRecognizerAnswering(body) };
+    const app = await renderLocatedApp({ position: LOCKER, services });
+    await recognizePhoto();
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Location: Where I am now' })[1]);
+    await advanceTime(300);
+    await press(/^No location/, 'radio');
+    await press('Save 2 items');
+
+    expect(app.getRecords('pickups').map(({ lat }) => lat)).toEqual([LOCKER.lat, undefined]);
   });
 
   it('says that an invalid item was left out', async () => {

@@ -37,6 +37,7 @@ export const form = {
   carrier: 'Carrier',
   optional: 'Optional',
   checkThis: 'Check this',
+  alreadyPassed: { date: 'This day has passed', time: 'This time has passed' },
   saveAll: { one: 'Save', other: 'Save %{count} items' },
   savedItems: { one: '1 item saved', other: '%{count} items saved' },
   reminderSaved: 'Reminder saved',

@@ -27,6 +27,7 @@ export const form = {
   carrier: '快递公司',
   optional: '选填',
   checkThis: '请核对',
+  alreadyPassed: { date: '这个日期已过', time: '这个时间已过' },
   saveAll: { one: '保存', other: '保存 %{count} 项' },
   savedItems: { one: '已保存 1 项', other: '已保存 %{count} 项' },
   reminderSaved: '提醒已保存',
