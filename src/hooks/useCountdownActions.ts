@@ -1,11 +1,12 @@
-import { endCountdown, pauseCountdown, resumeCountdown } from '../domain/countdown/timer';
+import { endCountdown, isActive, pauseCountdown, resumeCountdown } from '../domain/countdown/timer';
 import { getDefaultDurationSec } from '../domain/countdown/types';
 import { buildCountdown } from '../domain/draft/buildRecords';
 import type { Countdown, CountdownType } from '../domain/records';
-import { restartStoredCountdown, startCountdown } from '../store/countdowns';
+import { restartStoredCountdown, restoreCountdownTiming, startCountdown } from '../store/countdowns';
 import { openTimer } from './navigation';
-import { useStores } from './useStores';
+import { useOverlay, useStores } from './useStores';
 import { useTimerLimitBanner } from './useTimerLimitBanner';
+import { useTranslation } from './useTranslation';
 
 interface CountdownActions {
   startHabit(type: CountdownType): void;
@@ -16,7 +17,9 @@ interface CountdownActions {
 }
 
 export function useCountdownActions(): CountdownActions {
+  const t = useTranslation();
   const stores = useStores();
+  const { showToast } = useOverlay();
   const showTimerLimit = useTimerLimitBanner();
   const { feedback, createId } = stores.services;
   const { put } = stores.countdowns.getInitialState();
@@ -25,6 +28,12 @@ export function useCountdownActions(): CountdownActions {
     if (hasStarted) feedback.playHaptic('tap');
     else showTimerLimit();
     return hasStarted;
+  }
+
+  // End and Restart are next to Pause, and both discard the elapsed time.
+  function offerUndo(message: string, previous: Countdown): void {
+    const onPress = (): void => void reportStart(restoreCountdownTiming(stores, previous));
+    showToast({ message, action: { label: t('common.undo'), onPress } });
   }
 
   return {
@@ -45,7 +54,13 @@ export function useCountdownActions(): CountdownActions {
       const toggle = countdown.state === 'paused' ? resumeCountdown : pauseCountdown;
       put(toggle(countdown, new Date()));
     },
-    restart: (countdown) => reportStart(restartStoredCountdown(stores, countdown, new Date())),
-    end: (countdown) => put(endCountdown(countdown, new Date())),
+    restart(countdown) {
+      if (isActive(countdown)) offerUndo(t('countdown.timerRestarted'), countdown);
+      return reportStart(restartStoredCountdown(stores, countdown, new Date()));
+    },
+    end(countdown) {
+      put(endCountdown(countdown, new Date()));
+      offerUndo(t('countdown.timerEnded'), countdown);
+    },
   };
 }

@@ -2,6 +2,7 @@ import { isActive, restartCountdown, settleCountdown } from '../domain/countdown
 import { listCountdownTypes } from '../domain/countdown/types';
 import type { Countdown } from '../domain/records';
 import type { Stores } from './createStores';
+import { findRecord } from './records';
 import { getSettings } from './settings';
 
 /** Finishes the countdowns that have run out, lists them for "Time's up", and returns them. */
@@ -43,5 +44,14 @@ export function startCountdown(stores: Stores, countdown: Countdown): boolean {
 export function restartStoredCountdown(stores: Stores, countdown: Countdown, now: Date): boolean {
   if (!isActive(countdown) && !hasFreeTimerSlots(stores, 1)) return false;
   stores.countdowns.getState().put(restartCountdown(countdown, now));
+  return true;
+}
+
+/** Returns a countdown to the timing of `previous`, which was active. Returns false when the limit blocks it. */
+export function restoreCountdownTiming(stores: Stores, previous: Countdown): boolean {
+  const { id, state, startedAt, pausedRemainingSec, finishedAt } = previous;
+  const current = findRecord(stores, 'countdowns', id);
+  if (current && !isActive(current) && !hasFreeTimerSlots(stores, 1)) return false;
+  stores.countdowns.getState().update(id, { state, startedAt, pausedRemainingSec, finishedAt });
   return true;
 }

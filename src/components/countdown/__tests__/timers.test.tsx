@@ -58,6 +58,17 @@ describe('the full-screen timer', () => {
     expect(app.getRecords('countdowns')[0].state).toBe('ended');
   });
 
+  it.each(['End', 'Restart'])('returns to its remaining time when %s is undone', async (name) => {
+    await renderTimer();
+    await advanceTime(46_000);
+    await press('Pause');
+    await press(name);
+
+    await press('Undo');
+
+    expect(screen.getByText('02:14')).toBeOnTheScreen();
+  });
+
   it('keeps the screen awake until it closes', async () => {
     const { services } = await renderTimer();
     const release = services.keepScreenAwake.mock.results.at(-1).value;
@@ -169,19 +180,22 @@ describe('the limit of five', () => {
     expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('blocks Undo once the freed slot is taken', async () => {
+  it.each([
+    ['Delete', 'countdowns'],
+    ['End', 'timer'],
+  ])('blocks Undo of %s once the freed slot is taken', async (name, route) => {
     const countdowns = buildRunning(5);
     const app = await renderApp({
-      url: `/countdowns/${countdowns[0].id}`,
+      url: `/${route}/${countdowns[0].id}`,
       records: { countdowns, countdownTypes: [teaHabit] },
     });
-    await press('Delete');
+    await press(name);
     await press(/^Start Tea/);
 
     await press('Undo');
 
     expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
-    expect(app.getRecords('countdowns')).toHaveLength(5);
+    expect(app.getRecords('countdowns').filter(({ state }) => state === 'running')).toHaveLength(5);
   });
 
   it('frees the slot of a countdown that ran out while the app was closed', async () => {

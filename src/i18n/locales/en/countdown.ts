@@ -17,6 +17,8 @@ export const countdown = {
   resume: 'Resume',
   restart: 'Restart',
   end: 'End',
+  timerRestarted: 'Timer restarted',
+  timerEnded: 'Timer ended',
   details: 'Details',
   openTimer: 'Open timer',
   remaining: '%{duration} left',
@@ -26,6 +28,7 @@ export const countdown = {
   type: 'Type',
   created: 'Created',
   status: { running: 'ends %{time}', paused: 'paused', finished: 'finished %{time}', ended: 'ended %{time}' },
+  states: { running: 'running', paused: 'paused', finished: 'finished', ended: 'ended' },
   limit: { title: 'Up to %{limit} timers at once', body: 'End one of them to start another.' },
   timeUp: {
     title: 'Time’s up',

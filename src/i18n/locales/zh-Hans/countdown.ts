@@ -17,6 +17,8 @@ export const countdown = {
   resume: '继续',
   restart: '重新开始',
   end: '结束',
+  timerRestarted: '已重新开始计时',
+  timerEnded: '已结束计时',
   details: '详情',
   openTimer: '打开计时器',
   remaining: '剩余%{duration}',
@@ -26,6 +28,7 @@ export const countdown = {
   type: '类型',
   created: '创建于',
   status: { running: '%{time} 结束', paused: '已暂停', finished: '%{time} 完成', ended: '%{time} 已结束' },
+  states: { running: '进行中', paused: '已暂停', finished: '已完成', ended: '已结束' },
   limit: { title: '最多同时运行 %{limit} 个计时器', body: '请先结束一个，再开始新的。' },
   timeUp: {
     title: '时间到',
