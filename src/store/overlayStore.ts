@@ -25,6 +25,8 @@ export interface Banner {
   tone: Tone;
   title: string;
   body?: string;
+  /** Shows `body` in large type, for a code that the user reads out. */
+  isBodyProminent?: boolean;
   /** The last action is the primary one. Pressing any of them hides the banner. */
   actions?: OverlayAction[];
   /** Without this, the banner stays until the user dismisses it. */

@@ -14,12 +14,14 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
 function BannerCard({ banner }: { banner: Banner }): ReactElement {
   const t = useTranslation();
   const styles = useStyles();
   const { hideBanner } = useOverlay();
-  const { id, icon, tone, title, body, actions } = banner;
+  const isNarrow = useIsNarrowLayout();
+  const { id, icon, tone, title, body, isBodyProminent, actions } = banner;
   useAnnouncement(body ? `${title}. ${body}` : title);
 
   useEffect(() => {
@@ -36,13 +38,17 @@ function BannerCard({ banner }: { banner: Banner }): ReactElement {
       style={styles.card}
     >
       <View style={styles.summary}>
-        <IconTile tone={tone} icon={icon} />
+        {!isNarrow && <IconTile tone={tone} icon={icon} />}
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={3}>
             {title}
           </Text>
           {body && (
-            <Text variant="caption" color="textMuted" numberOfLines={4}>
+            <Text
+              variant={isBodyProminent ? 'heading' : 'caption'}
+              color={isBodyProminent ? 'text' : 'textMuted'}
+              numberOfLines={6}
+            >
               {body}
             </Text>
           )}

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { listPrompts, type Prompt } from '../../domain/proximity/listPrompts';
 import { usePrompts } from '../../hooks/usePrompts';
+import { useSetPickupStatus } from '../../hooks/useSetPickupStatus';
 import { useOverlay, useStores } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ProximityState } from '../../store/proximityStore';
@@ -22,6 +23,7 @@ export function usePromptAlerts(): void {
   const { proximity, places, pickups, services } = useStores();
   const { showBanner, hideBanner } = useOverlay();
   const { describeToday } = useHoursText();
+  const setPickupStatus = useSetPickupStatus();
   const isHome = pathname === '/';
   const hasPrompts = usePrompts().length > 0;
 
@@ -38,12 +40,16 @@ export function usePromptAlerts(): void {
     services.feedback.playHaptic('tap');
     if (isHome || isRecordOpen) return AccessibilityInfo.announceForAccessibility(joinDetails(title, body));
     const actions = [{ label: t('common.open'), onPress: () => openPrompt(prompt) }];
+    if (collection === 'pickups' && records.length === 1) {
+      actions.push({ label: t('pickup.collect'), onPress: () => setPickupStatus(records[0], 'collected') });
+    }
     showBanner({
       id: BANNER_ID,
       icon: TONE_ICONS[tone],
       tone,
       title,
       body,
+      isBodyProminent: collection === 'pickups',
       actions,
       durationMs: BANNER_DURATION_MS,
     });

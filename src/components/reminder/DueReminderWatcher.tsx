@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { isStillDue } from '../../domain/reminder/due';
+import { useToday } from '../../hooks/useClock';
 import { useRecords } from '../../hooks/useRecords';
 import { useOverlay, useStores } from '../../hooks/useStores';
 import { watchDueReminders, type DueAlert } from '../../store/reminderAlerts';
 import { useDueBanners, type DueBanner } from './useDueBanners';
 
-/** Shows a banner when a reminder comes due, and hides it when the reminder is handled on another screen. */
+/** Shows a banner when a reminder comes due, and hides it when the reminder is handled or the day ends. */
 export function DueReminderWatcher(): null {
   const stores = useStores();
   const reminders = useRecords('reminders');
+  const today = useToday();
   const { showBanner, hideBanner } = useOverlay();
   const buildBanners = useDueBanners();
   const shownBanners = useRef(new Map<string, DueBanner>());
@@ -25,12 +27,13 @@ export function DueReminderWatcher(): null {
   useEffect(() => watchDueReminders(stores, (alert) => showAlert(alert)), [stores]);
 
   useEffect(() => {
-    for (const { id, occurrences } of shownBanners.current.values()) {
-      if (occurrences.some((occurrence) => isStillDue(occurrence, reminders))) continue;
+    for (const { id, occurrences, shownOn } of shownBanners.current.values()) {
+      // On a later day, "Due now" would pass for that day's occurrence.
+      if (shownOn >= today && occurrences.some((occurrence) => isStillDue(occurrence, reminders))) continue;
       shownBanners.current.delete(id);
       hideBanner(id);
     }
-  }, [reminders, hideBanner]);
+  }, [reminders, today, hideBanner]);
 
   return null;
 }

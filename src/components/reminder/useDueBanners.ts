@@ -11,6 +11,8 @@ const MAX_SEPARATE_BANNER_COUNT = 3;
 
 export interface DueBanner extends Banner {
   occurrences: Occurrence[];
+  /** The day that its text calls today. */
+  shownOn: string;
 }
 
 /** Returns a function that builds the banners of an alert, in the order in which the user should see them. */
@@ -31,6 +33,7 @@ export function useDueBanners(): (alert: DueAlert) => DueBanner[] {
     return {
       id: `due:${id}`,
       occurrences: [occurrence],
+      shownOn: alert.today,
       icon: TONE_ICONS[category],
       tone: category,
       title,
@@ -42,12 +45,13 @@ export function useDueBanners(): (alert: DueAlert) => DueBanner[] {
     };
   }
 
-  function buildSummaryBanner({ occurrences, wasAway }: DueAlert): DueBanner {
+  function buildSummaryBanner({ occurrences, wasAway, today }: DueAlert): DueBanner {
     const count = occurrences.length;
     const title = occurrences[0]?.reminder.title ?? '';
     return {
       id: 'dueSummary',
       occurrences,
+      shownOn: today,
       icon: 'notifications',
       tone: 'countdown',
       title: t(wasAway ? 'reminder.due.summaryWhileAway' : 'reminder.due.summaryNow', { count }),

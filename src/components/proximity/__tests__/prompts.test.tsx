@@ -144,6 +144,15 @@ describe('a pickup prompt', () => {
     expect(screen.getByRole('button', { name: 'Copy A-4821' })).toBeOnTheScreen();
   });
 
+  it('marks the pickup as collected from that banner', async () => {
+    const { moveTo, getRecords } = await renderLocatedApp({ url: '/profile', records: PICKUP_RECORDS });
+    await moveTo(LOCKER);
+
+    await press('Collected');
+
+    expect(getRecords('pickups')[0].status).toBe('collected');
+  });
+
   it('replaces that banner when the user goes to Home', async () => {
     const { moveTo } = await renderLocatedApp({ url: '/profile', records: PICKUP_RECORDS });
     await moveTo(LOCKER);

@@ -94,6 +94,18 @@ describe('after an absence', () => {
     expect(countBanners(app)).toBe(1);
   });
 
+  it('drops the banner of an earlier day', async () => {
+    const app = await renderWithReminders({});
+    await advanceTime(MINUTE_MS);
+    expect(countBanners(app)).toBe(1);
+    act(() => app.services.setForeground(false));
+    await advanceTime(24 * HOUR_MS);
+
+    act(() => app.services.setForeground(true));
+
+    expect(countBanners(app)).toBe(0);
+  });
+
   it('shows one summary after a cold start, which leads to the list', async () => {
     const app = await renderWithReminders({}, { repeat: 'daily' });
     await app.relaunch({ afterMs: 72 * HOUR_MS });
