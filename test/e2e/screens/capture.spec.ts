@@ -1,5 +1,7 @@
 import { test } from '@playwright/test';
+import { FAR_AWAY } from '../../positions';
 import { E2E_NOW, openApp, pickPhoto, press } from '../app';
+import { grantLocation } from '../geolocation';
 import { captureScreen } from './captureScreen';
 
 async function reviewResult(page, body, fixtureName) {
@@ -70,6 +72,14 @@ test('the review of a pickup, and its saved state', async ({ page }) => {
   await press(page, 'Session history');
   await press(page, /Saved/);
   await captureScreen(page, 'analysis-saved');
+});
+
+test('the review of two pickups', async ({ page }) => {
+  await grantLocation(page, FAR_AWAY);
+  const first = { kind: 'pickup', fields: { code: '730915', pointName: 'Corner Shop, Mill Road' } };
+  const second = { kind: 'pickup', fields: { code: '204867', pointName: 'Station Lockers, Park Lane' } };
+  await reviewResult(page, { ...first, additionalItems: [second] }, 'two-parcels.jpg');
+  await captureScreen(page, 'review-pickups');
 });
 
 test('the review of a countdown with unsettled units', async ({ page }) => {

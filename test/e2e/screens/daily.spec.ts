@@ -86,15 +86,3 @@ test('search', async ({ page }) => {
   await page.getByRole('searchbox').fill('zebra');
   await captureScreen(page, 'search-no-results');
 });
-
-test('an unknown link, and records that cannot be read', async ({ page }) => {
-  await openApp(page, { url: '/nowhere' });
-  await captureScreen(page, 'not-found');
-  await page.addInitScript(() => {
-    Storage.prototype.getItem = () => {
-      throw new Error('Storage is unavailable');
-    };
-  });
-  await launchApp(page);
-  await captureScreen(page, 'load-failed');
-});

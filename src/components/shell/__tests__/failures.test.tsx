@@ -145,18 +145,34 @@ it('does not load an outside address that a link passes to the photo viewer', as
   expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
 });
 
-it('shows a finished screen when rendering throws', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const photoFiles = createFakePhotoFiles();
-  photoFiles.resolveUri = () => {
-    throw new Error('Native module failed');
-  };
+describe('a screen that throws while rendering', () => {
+  let consoleError;
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  });
+  afterEach(() => consoleError.mockRestore());
 
-  await renderApp({
-    records: { reminders: [buildReminder({ photoUri: 'photos/gas.jpg' })] },
-    services: { photoFiles },
+  async function openFailingList() {
+    const photoFiles = createFakePhotoFiles();
+    photoFiles.resolveUri = () => {
+      throw new Error('Native module failed');
+    };
+    const reminders = [buildReminder({ date: '2027-06-01', photoUri: 'photos/gas.jpg' })];
+    await renderApp({ records: { reminders }, services: { photoFiles } });
+    await press('See all: To do');
+  }
+
+  it('is replaced by a finished screen', async () => {
+    await openFailingList();
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
 
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  consoleError.mockRestore();
+  it('is left for Home by Retry, so that it cannot trap the user', async () => {
+    await openFailingList();
+
+    await press('Retry');
+
+    expect(screen.getByText('Nothing left for today')).toBeOnTheScreen();
+  });
 });
