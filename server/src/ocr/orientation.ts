@@ -5,7 +5,7 @@ import type { RegionReader, RegionReading } from './readRegion';
 const MIN_LINE_ASPECT_RATIO = 1.5;
 const MAX_UPRIGHT_CHARACTER_ASPECT_RATIO = 2;
 const SAMPLE_COUNT = 4;
-const LEGIBLE_CONFIDENCE = 0.92;
+const LEGIBLE_CONFIDENCE = 0.85;
 // A few digits can be legible both ways up.
 const MIN_LEGIBLE_LENGTH = 5;
 const UPRIGHT_PREFERENCE = 1.25;

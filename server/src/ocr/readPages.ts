@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { createCorruptImageError } from './decodeImage';
-import { getArea, getAspectRatio, type Region } from './geometry';
+import { getAspectRatio, type Region } from './geometry';
 import { layOutPage, stackPages } from './layOutPage';
 import { isRegionRead, mergeLines } from './mergeLines';
 import type { TaskRunner } from './ocrTasks';
@@ -10,8 +11,6 @@ import { PIXEL_COUNTS, scanImage, turnScan, type Scan } from './scanImage';
 import { scanStamp } from './scanStamp';
 import type { TextPage } from './TextLine';
 
-// A region's height in the standard detection, below which the detector starts to miss lines.
-const SMALL_PRINT_HEIGHT = 16;
 const MIN_CROSSWISE_ASPECT_RATIO = 3;
 
 /** Starts with the longest lines, so that the processes finish together. */
@@ -36,11 +35,6 @@ async function addLines(lines: RegionReading[], scan: Scan, regions: Region[]): 
   );
 }
 
-function hasSmallPrint({ image, regions }: Scan): boolean {
-  const scale = Math.sqrt(PIXEL_COUNTS.standard / getArea(image));
-  return scale < 1 && regions.some(({ height }) => height * scale < SMALL_PRINT_HEIGHT);
-}
-
 /** Returns the scan in which the lines that cross the upright page are horizontal, if it has any. */
 async function scanCrosswise(runTask: TaskRunner, upright: Scan): Promise<Scan | undefined> {
   const regions = upright.regions.filter(
@@ -58,21 +52,31 @@ async function readHorizontalText(runTask: TaskRunner, scan: Scan): Promise<Text
   return layOutPage(await addLines(lines, coarse, coarse.regions.filter(isHorizontal)), scan.image);
 }
 
-/** Tells whether `page` needs no second readings. `reliablePage` is `page` without its doubtful lines. */
-type ConclusivenessTest = (page: TextPage, reliablePage: TextPage) => boolean;
+/** Returns the result of `page` when that is well supported, in a form that can be compared. */
+type SupportedResultGetter = (page: TextPage) => object | undefined;
 
-async function readFirstPass(scan: Scan, isConclusive: ConclusivenessTest): Promise<RegionReading[]> {
+/** Once the first readings give a supported result, only the doubtful lines that affect it are read again. */
+async function readFirstPass(
+  scan: Scan,
+  getSupportedResult: SupportedResultGetter,
+): Promise<RegionReading[]> {
   const lines = await readRegions(scan, scan.regions);
-  const reliablePage = layOutPage(lines.filter(isReliable), scan.image);
+  const result = getSupportedResult(layOutPage(lines, scan.image));
   // The scan keeps these readings, so readLines adds only the second ones.
-  return isConclusive(layOutPage(lines, scan.image), reliablePage) ? lines : readLines(scan, scan.regions);
+  if (!result) return readLines(scan, scan.regions);
+
+  function affectsResult(line: RegionReading): boolean {
+    const otherLines = lines.filter((otherLine) => otherLine !== line);
+    return !isDeepStrictEqual(result, getSupportedResult(layOutPage(otherLines, scan.image)));
+  }
+  return rereadNumericLines(scan.readRegion, lines, (line) => !isReliable(line) && affectsResult(line));
 }
 
 /** Yields the text of an image, then the result of each further pass. A pass runs only when it is asked for. */
 export async function* readPages(
   runTask: TaskRunner,
   bytes: Uint8Array,
-  isConclusive: ConclusivenessTest,
+  getSupportedResult: SupportedResultGetter,
 ): AsyncGenerator<TextPage> {
   const image = await runTask('decodeImage', bytes);
   if (!image) throw createCorruptImageError();
@@ -83,7 +87,7 @@ export async function* readPages(
     readRegions(original, isMostlyVertical(original.regions) ? [] : original.regions),
   ]);
   const upright = await turnScan(runTask, original, quarterTurns);
-  let lines = await readFirstPass(upright, isConclusive);
+  let lines = await readFirstPass(upright, getSupportedResult);
   yield layOutPage(lines, upright.image);
 
   // The expiry stamp of a blister strip runs across the strip's other print.
@@ -101,10 +105,5 @@ export async function* readPages(
   if (stamp) {
     const stampPage = layOutPage(await readLines(stamp, stamp.regions), stamp.image);
     yield stackPages(layOutPage(lines, upright.image), stampPage);
-  }
-
-  if (hasSmallPrint(upright)) {
-    const fine = await scanImage(runTask, upright.image, PIXEL_COUNTS.fine);
-    yield layOutPage(await addLines(lines, fine, fine.regions), upright.image);
   }
 }

@@ -6,6 +6,8 @@ const FLIPPED_CONFIDENCE_MARGIN = 0.1;
 const RELIABLE_CONFIDENCE = 0.9;
 const CERTAIN_CONFIDENCE = 0.97;
 const MAX_FLIPPED_LINE_COUNT = 8;
+// In pixels. A smaller line is illegible because of its size, not its direction.
+const MIN_FLIPPED_LINE_HEIGHT = 16;
 const MAX_NUMERIC_LINE_COUNT = 4;
 const MAX_NUMERIC_LINE_LENGTH = 50;
 
@@ -37,7 +39,11 @@ function rereadTallest(
 }
 
 function isIllegibleLine({ confidence, region }: RegionReading): boolean {
-  return confidence < LEGIBLE_CONFIDENCE && region.width > 2 * region.height;
+  return (
+    confidence < LEGIBLE_CONFIDENCE &&
+    region.height >= MIN_FLIPPED_LINE_HEIGHT &&
+    region.width > 2 * region.height
+  );
 }
 
 /** A date stamp is often printed sideways or upside down relative to the rest of its packet. */
@@ -59,12 +65,14 @@ function isDoubtfulNumber({ confidence, digitConfidence, text }: RegionReading):
   return isDoubtful && text.length <= MAX_NUMERIC_LINE_LENGTH && /\d\D*\d/.test(text);
 }
 
-/** Replaces each doubtful line with digits by the most confident of three readings. */
+/** Replaces each doubtful line with digits that `isNeeded` by the most confident of three readings. */
 export function rereadNumericLines(
   readRegion: RegionReader,
   lines: RegionReading[],
+  isNeeded: (line: RegionReading) => boolean = () => true,
 ): Promise<RegionReading[]> {
   return rereadTallest(lines, MAX_NUMERIC_LINE_COUNT, isDoubtfulNumber, async (line) => {
+    if (!isNeeded(line)) return line;
     const { region } = line;
     const readings = await Promise.all([
       readRegion({ ...region, height: region.height * DOT_MATRIX_HEIGHT_SCALE }, DOT_MATRIX_OPTIONS),

@@ -18,8 +18,8 @@ export const PIXEL_COUNTS = {
   /** Finds stamps and large displays, whose strokes have gaps. */
   coarse: 160_000,
   standard: 500_000,
-  /** Finds small print. It sets the peak memory of an OCR process. */
-  fine: 800_000,
+  /** For scrolling screenshots. It sets the peak memory of an OCR process. */
+  maximum: 800_000,
 };
 
 const PHONE_SCREEN_ASPECT_RATIO = 2.2;
@@ -27,7 +27,7 @@ const PHONE_SCREEN_ASPECT_RATIO = 2.2;
 /** A scrolling screenshot holds several screens of text, and needs as many times the pixels. */
 function getDefaultPixelCount({ width, height }: Size): number {
   const screenCount = Math.max(1, height / width / PHONE_SCREEN_ASPECT_RATIO);
-  return Math.min(PIXEL_COUNTS.fine, PIXEL_COUNTS.standard * screenCount);
+  return Math.min(PIXEL_COUNTS.maximum, PIXEL_COUNTS.standard * screenCount);
 }
 
 export async function scanImage(

@@ -5,7 +5,7 @@ import type { CaptureContext } from '../extraction/Scene';
 import type { ProcessPool } from '../ocr/pool/ProcessPool';
 import { readPages } from '../ocr/readPages';
 import type { TextPage } from '../ocr/TextLine';
-import { isConclusive, selectExtraction } from './selectExtraction';
+import { isSupported, selectExtraction } from './selectExtraction';
 
 export interface PhotoRecognizer {
   /** Rejects with `signal.reason`, and drops the remaining work, when `signal` aborts. */
@@ -17,6 +17,17 @@ export interface PhotoRecognizer {
 const PENDING_PHOTOS_PER_PROCESS = 6;
 // The app abandons a request after 30 s, upload included.
 const TIMEOUT_MS = 25_000;
+
+/** Successive passes often yield equal pages, and one extraction takes tens of milliseconds. */
+function createCachedExtractor(context: CaptureContext): (page: TextPage) => Extraction {
+  const extractions = new Map<string, Extraction>();
+  return (page) => {
+    const key = JSON.stringify(page);
+    const extraction = extractions.get(key) ?? extractItems(page, context);
+    extractions.set(key, extraction);
+    return extraction;
+  };
+}
 
 /** Admits photos to `pool`, and refuses with `busy` those that could not be answered in time. */
 export function createPhotoRecognizer(
@@ -39,10 +50,11 @@ export function createPhotoRecognizer(
       );
       pendingCount++;
       try {
-        const extract = (page: TextPage): Extraction => extractItems(page, context);
-        const pages = readPages(pool.openJob(job.signal), image, (page, reliablePage) =>
-          isConclusive(page, reliablePage, extract),
-        );
+        const extract = createCachedExtractor(context);
+        const pages = readPages(pool.openJob(job.signal), image, (page) => {
+          const extraction = extract(page);
+          return isSupported(extraction) ? extraction.response : undefined;
+        });
         return (await selectExtraction(pages, extract)).response;
       } finally {
         pendingCount--;

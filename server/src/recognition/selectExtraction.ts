@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../ApiError';
 import type { Extraction } from '../extraction/extractItems';
 import type { TextPage } from '../ocr/TextLine';
@@ -6,6 +5,8 @@ import type { TextPage } from '../ocr/TextLine';
 // On the scale of SceneMatch.score: a labelled value alone, and one with supporting vocabulary.
 const LABELLED_SCORE = 0.6;
 const SUPPORTED_SCORE = 0.8;
+// `time` and `hours` are left out: they are flagged when they are inferred, not when they are faint.
+const NUMERIC_FIELDS = ['date', 'code', 'durationSec'];
 
 function countUncertainFields({ response }: Extraction): number {
   return response.uncertainFields?.length ?? 0;
@@ -21,17 +22,10 @@ function isBetter(candidate: Extraction, best: Extraction): boolean {
     : candidate.score > best.score;
 }
 
-/** Whether the result is well supported, has no doubt, and is the same without the page's doubtful lines. */
-export function isConclusive(
-  page: TextPage,
-  reliablePage: TextPage,
-  extract: (page: TextPage) => Extraction,
-): boolean {
-  const extraction = extract(page);
+/** Whether the score is high and the values that are read from digits are certain. */
+export function isSupported({ score, response }: Extraction): boolean {
   return (
-    extraction.score >= SUPPORTED_SCORE &&
-    countUncertainFields(extraction) === 0 &&
-    isDeepStrictEqual(extraction.response, extract(reliablePage).response)
+    score >= SUPPORTED_SCORE && !response.uncertainFields?.some((field) => NUMERIC_FIELDS.includes(field))
   );
 }
 
