@@ -39,8 +39,9 @@ const ENGLISH_PHRASE = new RegExp(
     `(?:(?:the|your|our|an?) )?(.{3,90}?)(?=${ENGLISH_END}))`,
   'gi',
 );
-// "3755is now at", "lockers.Enter"
-const LOST_SPACE = /(?<=\d{3})(?=[a-z]{2})|(?<=[a-z][.,])(?=[A-Z][a-z])/g;
+// "3755is now at", "lockers.Enter", "isnowat"
+const LOST_SPACE =
+  /(?<=\d{3})(?=[a-z]{2})|(?<=[a-z][.,])(?=[A-Z][a-z])|(?<=is)(?=now ?at\b)|(?<=is ?now)(?=at\b)/g;
 // "10am", "3 days", "Monday"
 const ENGLISH_NON_POINT =
   /^(?:\d{1,2}(?:[:./]\d|\s?(?:[ap]m|days?|hours?|st|nd|rd|th)\b(?! (?:st|ave)))|(?:mon|tues|wednes|thurs|fri|satur|sun)day|tomorrow|today|you\b|any\b)/i;

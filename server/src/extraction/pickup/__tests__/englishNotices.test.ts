@@ -29,6 +29,7 @@ const NOTICES = [
   ['a conditional mention of collection', 'Reminder: your parcel is waiting at Elm Street Locker. Code 5521. Ignore this if it has been collected.', '5521', 'Elm Street Locker', undefined],
   ['a code beside a promotion', 'Your parcel is at Central Hub. Locker code 8830. Use promo code SAVE20 next time.', '8830', 'Central Hub', undefined],
   ['a point between lost spaces', 'Yodel: parcel JD0002214455is now at Corner News.Show PIN 3318 to collect it.', '3318', 'Corner News', 'Yodel'],
+  ['a phrase that lost its spaces', 'Evri: parcel H01HYA0048213755isnowat Patel News. Show PIN 5827 to collect it.', '5827', 'Patel News', 'Evri'],
   ['a counter', 'Amazon: Your package is ready at Hub Counter - Rite Aid. Show this code: 482 913', '482 913', 'Hub Counter - Rite Aid', 'Amazon'],
   ['a code of letters', 'Your parcel is waiting at Quay Lockers. Pickup code: KXWPRT', 'KXWPRT', 'Quay Lockers', undefined],
 ];
