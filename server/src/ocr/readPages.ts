@@ -7,6 +7,7 @@ import type { TaskRunner } from './ocrTasks';
 import { detectQuarterTurns, isHorizontal, isMostlyVertical } from './orientation';
 import type { RegionReading } from './readRegion';
 import { isReliable, rereadFlippedLines, rereadNumericLines } from './rereadLines';
+import { scanDisplay } from './scanDisplay';
 import { PIXEL_COUNTS, scanImage, turnScan, type Scan } from './scanImage';
 import { scanStamp } from './scanStamp';
 import type { TextPage } from './TextLine';
@@ -33,6 +34,17 @@ async function addLines(lines: RegionReading[], scan: Scan, regions: Region[]): 
       regions.filter((region) => !isRegionRead(lines, region)),
     ),
   );
+}
+
+/** The region of a display is large and covers its caption, so it competes only with lines without a word. */
+async function addDisplayLines(lines: RegionReading[], display: Scan): Promise<RegionReading[]> {
+  const hasWord = ({ text }: RegionReading): boolean => /\p{L}{2}/u.test(text);
+  const mergedLines = await addLines(
+    lines.filter((line) => !hasWord(line)),
+    display,
+    display.regions,
+  );
+  return [...lines.filter(hasWord), ...mergedLines.filter((line) => !hasWord(line))];
 }
 
 /** Returns the scan in which the lines that cross the upright page are horizontal, if it has any. */
@@ -106,4 +118,6 @@ export async function* readPages(
     const stampPage = layOutPage(await readLines(stamp, stamp.regions), stamp.image);
     yield stackPages(layOutPage(lines, upright.image), stampPage);
   }
+
+  yield layOutPage(await addDisplayLines(lines, await scanDisplay(runTask, upright.image)), upright.image);
 }

@@ -1,3 +1,4 @@
+import { isDisplayLine, selectDisplayReading } from './displayReadings';
 import { flipRegion } from './geometry';
 import type { RegionReader, RegionReading } from './readRegion';
 
@@ -65,23 +66,29 @@ function isDoubtfulNumber({ confidence, digitConfidence, text }: RegionReading):
   return isDoubtful && text.length <= MAX_NUMERIC_LINE_LENGTH && /\d\D*\d/.test(text);
 }
 
-/** Replaces each doubtful line with digits that `isNeeded` by the most confident of three readings. */
+function selectMostConfident(line: RegionReading, otherReadings: RegionReading[]): RegionReading {
+  // A reading that skips its hardest character has a higher mean confidence.
+  return otherReadings
+    .filter((reading) => countCharacters(reading) >= countCharacters(line))
+    .reduce((first, second) => (second.confidence > first.confidence ? second : first), line);
+}
+
+/** Replaces a display, and each doubtful line with digits that `isNeeded`, by the best of three readings. */
 export function rereadNumericLines(
   readRegion: RegionReader,
   lines: RegionReading[],
   isNeeded: (line: RegionReading) => boolean = () => true,
 ): Promise<RegionReading[]> {
-  return rereadTallest(lines, MAX_NUMERIC_LINE_COUNT, isDoubtfulNumber, async (line) => {
-    if (!isNeeded(line)) return line;
+  const isCandidate = (line: RegionReading): boolean => isDoubtfulNumber(line) || isDisplayLine(line, lines);
+  return rereadTallest(lines, MAX_NUMERIC_LINE_COUNT, isCandidate, async (line) => {
+    const isDisplay = isDisplayLine(line, lines);
+    if (!isDisplay && !isNeeded(line)) return line;
     const { region } = line;
     const readings = await Promise.all([
       readRegion({ ...region, height: region.height * DOT_MATRIX_HEIGHT_SCALE }, DOT_MATRIX_OPTIONS),
       readRegion(region, SEGMENT_OPTIONS),
     ]);
-    // A reading that skips its hardest character has a higher mean confidence.
-    const best = readings
-      .filter((reading) => countCharacters(reading) >= countCharacters(line))
-      .reduce((first, second) => (second.confidence > first.confidence ? second : first), line);
-    return { ...best, region };
+    const displayReading = isDisplay ? selectDisplayReading([line, ...readings]) : undefined;
+    return { ...(displayReading ?? selectMostConfident(line, readings)), region };
   });
 }

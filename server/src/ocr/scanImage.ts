@@ -15,6 +15,7 @@ export interface Scan {
 
 /** Detection sizes in pixels. */
 export const PIXEL_COUNTS = {
+  display: 60_000,
   /** Finds stamps and large displays, whose strokes have gaps. */
   coarse: 160_000,
   standard: 500_000,

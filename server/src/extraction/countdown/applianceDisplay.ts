@@ -94,7 +94,7 @@ function readValue(display: Display, panel: Panel): Reading | undefined {
   const hasUnit = MINUTES.test(nearbyText);
   if (!hasUnit && /^°/m.test(nearbyText)) return undefined;
   // A lone digit is often what remains of a display that was read in part.
-  const isUncertain = !/\d\d/.test(display.line.text) || (!hasUnit && !(label && isProminent));
+  const isUncertain = !/\d ?\d/.test(display.line.text) || (!hasUnit && !(label && isProminent));
   return { durationSec: value.value * 60, isUncertain };
 }
 

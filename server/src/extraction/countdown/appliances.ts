@@ -35,7 +35,7 @@ const APPLIANCES: Appliance[] = [
       wash, washer, washing, dryer, drying, tumble, laundry, spin, rinse, rinsing, prewash, cotton, cottons, synthetics
       delicate, delicates, wool, easy care, drain, rpm, soil level, bedding, towels, perm press, cupboard dry, iron dry
       eco 40-60, drum, wrinkle, heavy duty, bulky, soil, whites, hand wash, add garment, rapid, tub clean, damp dry
-      baumwolle, pflegeleicht, schleudern, waschen, wolle, coton, essorage, lavage, algodon
+      sensor dry, timed dry, baumwolle, pflegeleicht, schleudern, waschen, wolle, coton, essorage, lavage, algodon
       algodao, sinteticos, centrifuga, centrifugado, lavado, enxague, cotone, katoen, bomull
       洗衣, 洗涤, 漂洗, 脱水, 烘干, 转速, 棉麻, 羊毛, 快洗, 速洗, 混合洗, 筒自洁, 桶自洁, 水位, 浸泡, 大件
     `),

@@ -26,6 +26,8 @@ const SEGMENT = `[\\d${Object.keys(SEGMENT_DIGITS).join('')}]`;
 const MISREAD_SEGMENTS = new RegExp(`^(?=.*\\d)(?:${SEGMENT}{1,2}[:.]${SEGMENT}{2}|${SEGMENT}\\d)$`);
 // "1:25", "01:25:30", "1.25", "1 25", "125", ":45", "1:25 h"
 const DIGIT_GROUPS = /^(\d{0,2})( ?[:;] ?|[.,' -]|)([0-5]\d)(?::([0-5]\d))?(?: ?(?:h|hrs?|min))?$/i;
+// A seven-segment 1 leaves the left of its cell dark: "2:2 1", "6 1"
+const SPACE_BEFORE_ONE = /(?<=^\d|: ?\d) (?=1$)/;
 const NOISE = /^[^\p{L}\d:|$£€¥+-]{1,3}|[^\p{L}\d°%]{1,3}$/gu;
 
 /** True for a box that holds one or two characters of a display: "25", "1:", "H". */
@@ -35,7 +37,7 @@ export function isDisplayFragment(text: string): boolean {
 
 /** Parses a text that holds nothing but the value of a display. */
 export function parseDisplayValue(rawText: string): DisplayValue | undefined {
-  const trimmedText = rawText.replace(NOISE, '');
+  const trimmedText = rawText.replace(NOISE, '').replace(SPACE_BEFORE_ONE, '');
   const text = MISREAD_SEGMENTS.test(trimmedText)
     ? trimmedText.replace(/\D/g, (letter) => SEGMENT_DIGITS[letter] ?? letter)
     : trimmedText;

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { readFixture } from '../../__tests__/testApp';
 import { ProcessPool } from '../../ocr/pool/ProcessPool';
 import { createPhotoRecognizer } from '../createPhotoRecognizer';
+import { renderDisplay } from './renderDisplay';
 import { renderStamp } from './renderStamp';
 
 const recognizer = createPhotoRecognizer(await ProcessPool.start({ maxProcessCount: 2 }), {
@@ -72,8 +73,22 @@ it('reads both codes at the bottom of a screenshot five screens tall', async () 
   assert.deepEqual([fields.code, additionalItems[0].fields.code], ['730915', '204867']);
 });
 
-it('reads a seven-segment display', async () => {
-  assert.equal((await recognize(readFixture('washer.jpg'))).fields.durationSec, 85 * 60);
+describe('a seven-segment display', () => {
+  it('is read as hours and minutes on a washer', async () => {
+    assert.equal((await recognize(readFixture('washer.jpg'))).fields.durationSec, 85 * 60);
+  });
+
+  it('is read when it has only two blue digits', async () => {
+    const image = await renderDisplay('49', { color: { r: 40, g: 110, b: 255 }, unlitOpacity: 0 });
+
+    assert.equal((await recognize(image)).fields.durationSec, 49 * 60);
+  });
+
+  it('is read when its unlit segments show', async () => {
+    const image = await renderDisplay('19', { color: { r: 255, g: 160, b: 30 }, unlitOpacity: 0.15 });
+
+    assert.equal((await recognize(image)).fields.durationSec, 19 * 60);
+  });
 });
 
 for (const [width, height] of [

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { buildPage, extractLayout } from '../../__tests__/buildPage';
-import extractCountdown from '../../scenes/countdown';
-
-const CONTEXT = { locale: 'en-US', capturedAt: '2027-03-10T10:00' };
+import { extractLayout } from '../../__tests__/buildPage';
+import { testDoubtfulDurations, testPagesWithoutCountdown } from './countdownCases';
 
 // Title, layout, durationSec, label.
 // prettier-ignore
@@ -18,6 +16,8 @@ const DISPLAYS = [
   ['the remaining time and not the clock', 'Washer   14:20\n\n\nTime left 1:05', 3900, 'Laundry'],
   ['a duration in an app', 'Dryer\nRunning\n1 hr 12 min remaining', 4320, 'Laundry'],
   ['seven-segment digits read as letters', '# I:2S\nSpin   Rinse', 5100, 'Laundry'],
+  ['a time with a gap before its 1', '# 2:2 1\nSpin   Rinse', 8460, 'Laundry'],
+  ['minutes with a gap before their 1', 'Dryer\n# 6 1\nMinutes remaining', 3660, 'Laundry'],
   ['a dishwasher as h:mm', '# 3:15\nEco 50°   Half load   Rinse aid', 11700, 'Dishwasher'],
   ['a microwave as m:ss', '# 2:30\nPopcorn   Defrost   Reheat\nStart   Add 30 Sec', 150, 'Microwave'],
   ['a microwave in its last minute', '# :45\nPower Level   Defrost', 45, 'Microwave'],
@@ -72,19 +72,8 @@ describe('appliance displays', () => {
     });
   }
 
-  for (const [title, layout, durationSec] of DOUBTFUL_DISPLAYS) {
-    it(`flags ${title}`, () => {
-      const { fields, uncertainFields } = extractLayout(layout);
-
-      assert.deepEqual([fields.durationSec, uncertainFields], [durationSec, ['durationSec']]);
-    });
-  }
-
-  for (const [title, layout] of OTHER_PAGES) {
-    it(`finds no countdown in ${title}`, () => {
-      assert.equal(extractCountdown(buildPage(layout), CONTEXT), undefined);
-    });
-  }
+  testDoubtfulDurations(DOUBTFUL_DISPLAYS);
+  testPagesWithoutCountdown(OTHER_PAGES);
 
   it("marks a display as running, with its type and a label in the locale's language", () => {
     const { fields } = extractLayout('# 1:25\nCotton   Spin', 'zh-CN');

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { buildPage, extractLayout } from '../../__tests__/buildPage';
-import extractCountdown from '../../scenes/countdown';
-
-const CONTEXT = { locale: 'en-US', capturedAt: '2027-03-10T10:00' };
+import { extractLayout } from '../../__tests__/buildPage';
+import { testDoubtfulDurations, testPagesWithoutCountdown } from './countdownCases';
 
 // Title, layout, durationSec, typeId.
 // prettier-ignore
@@ -61,19 +59,8 @@ describe('cooking instructions', () => {
     });
   }
 
-  for (const [title, layout, durationSec] of DOUBTFUL_PACKETS) {
-    it(`flags ${title}`, () => {
-      const { fields, uncertainFields } = extractLayout(layout);
-
-      assert.deepEqual([fields.durationSec, uncertainFields], [durationSec, ['durationSec']]);
-    });
-  }
-
-  for (const [title, layout] of OTHER_PAGES) {
-    it(`finds no countdown in ${title}`, () => {
-      assert.equal(extractCountdown(buildPage(layout), CONTEXT), undefined);
-    });
-  }
+  testDoubtfulDurations(DOUBTFUL_PACKETS);
+  testPagesWithoutCountdown(OTHER_PAGES);
 
   it('does not mark a packet as already running', () => {
     assert.deepEqual(extractLayout('Boil for 7 minutes').fields, { durationSec: 420, label: 'Cooking' });
