@@ -11,7 +11,7 @@ export function BrowserCameraView({
   ...props
 }: ComponentProps<Services['CameraView']>): ReactElement {
   return (
-    <div style={{ display: 'contents' }} onCanPlayThrough={onCameraReady}>
+    <div style={{ display: 'contents' }} onCanPlayThroughCapture={onCameraReady}>
       <CameraView {...props} />
     </div>
   );
