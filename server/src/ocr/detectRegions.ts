@@ -1,12 +1,10 @@
-import { resizeImage, type RgbImage } from './decodeImage';
+import type { RgbImage } from './decodeImage';
 import { findComponents, type Component } from './findComponents';
 import { fitRegion } from './fitRegion';
-import { getArea, getCurveOffset, type Point, type Region } from './geometry';
+import { getArea, getCurveOffset, type Point, type Region, type Size } from './geometry';
 import { limitRegions } from './limitRegions';
 import type { OcrModels, PlanarImage } from './models';
 
-const DETECTOR_STRIDE = 32;
-const MAX_UPSCALE = 2;
 const MIN_PIXEL_COUNT = 12;
 const MIN_MEAN_PROBABILITY = 0.5;
 const UNCLIP_RATIO = 1.6;
@@ -51,23 +49,13 @@ function toLineRegion({ outline, pixelCount }: Component, scale: Point): Region 
   return expandRegion(core, (UNCLIP_RATIO * getArea(core)) / (core.width + core.height));
 }
 
-/** Returns the text regions of `image`, largest first, detected at about `pixelCount` pixels. */
-export async function detectRegions(
-  models: OcrModels,
-  image: RgbImage,
-  pixelCount: number,
-): Promise<Region[]> {
-  const scale = Math.min(MAX_UPSCALE, Math.sqrt(pixelCount / getArea(image)));
-  const scaleToStride = (length: number): number =>
-    Math.max(1, Math.round((length * scale) / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
-  const input = normalizeImage(
-    await resizeImage(image, scaleToStride(image.width), scaleToStride(image.height)),
-  );
-
+/** Returns the text regions of `scaledImage`, largest first, in the coordinates of an image of `size`. */
+export async function detectRegions(models: OcrModels, scaledImage: RgbImage, size: Size): Promise<Region[]> {
+  const input = normalizeImage(scaledImage);
   const regions = findComponents(await models.detect(input), input.width)
     .filter(isTextComponent)
     .map((component) =>
-      toLineRegion(component, { x: image.width / input.width, y: image.height / input.height }),
+      toLineRegion(component, { x: size.width / input.width, y: size.height / input.height }),
     )
     .sort((a, b) => getArea(b) - getArea(a));
   return limitRegions(regions);

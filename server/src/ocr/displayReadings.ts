@@ -1,7 +1,7 @@
 import type { RegionReading } from './readRegion';
 
-// "47", "5.1", "2:3 1", "09:518"
-const DISPLAY_TEXT = /^(?:\d[ .]?\d|[\d ]{1,3}:[\d ]{2,4})$/;
+// "47", "2:3 1", "09:518", and "5.1", whose dot may be the gap before the 1. Not "1.5".
+const DISPLAY_TEXT = /^(?:\d ?\d|\d\.1|[\d ]{1,3}:[\d ]{2,4})$/;
 // "47", "2:31"
 const WELL_FORMED_TEXT = /^(?:\d\d|\d{1,2}:[0-5]\d)$/;
 const MIN_HEIGHT_RATIO = 1.4;
@@ -23,8 +23,8 @@ export function isDisplayLine(line: RegionReading, lines: RegionReading[]): bool
  */
 export function selectDisplayReading(readings: RegionReading[]): RegionReading | undefined {
   const legibleReadings = readings
-    // A 1 leaves most of its cell dark, which is read as a space or a dot.
-    .map((reading) => ({ ...reading, text: reading.text.replace(/[ .]/g, '') }))
+    // A 1 leaves most of its cell dark, which is read as a space.
+    .map((reading) => ({ ...reading, text: reading.text.replaceAll(' ', '') }))
     .filter(({ text, confidence }) => WELL_FORMED_TEXT.test(text) && confidence >= MIN_VOTING_CONFIDENCE);
   // Two digits that another reading shows as a time have lost the rest of it.
   const timeReadings = legibleReadings.filter(({ text }) => text.includes(':'));

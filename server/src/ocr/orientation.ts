@@ -47,17 +47,24 @@ function scoreLegibility(readings: RegionReading[]): number {
   return readings.reduce((sum, { confidence, text }) => sum + confidence ** 2 * text.length, 0);
 }
 
+function isMostlyLegible(readings: RegionReading[]): boolean {
+  const legibleReadings = readings.filter(
+    ({ confidence, text }) => confidence >= LEGIBLE_CONFIDENCE && text.length >= MIN_LEGIBLE_LENGTH,
+  );
+  return legibleReadings.length > readings.length / 2;
+}
+
 /** Returns the direction of most of the aligned `regions`, in clockwise quarter turns from left-to-right. */
 export async function detectQuarterTurns(readRegion: RegionReader, regions: Region[]): Promise<number> {
   const isVertical = isMostlyVertical(regions);
   const forwardTurns = isVertical ? 1 : 0;
-  const samples = listLines(regions, !isVertical).slice(0, SAMPLE_COUNT);
+  const lines = listLines(regions, !isVertical);
+  const samples = lines.slice(0, SAMPLE_COUNT);
 
   const readings = await Promise.all(samples.map((region) => readRegion(region)));
-  const legibleCount = readings.filter(
-    ({ confidence, text }) => confidence >= LEGIBLE_CONFIDENCE && text.length >= MIN_LEGIBLE_LENGTH,
-  ).length;
-  if (legibleCount > samples.length / 2) return forwardTurns;
+  if (isMostlyLegible(readings)) return forwardTurns;
+  // The largest lines may be logos. The other horizontal ones have to be read anyway.
+  if (!isVertical && isMostlyLegible(await Promise.all(lines.map((region) => readRegion(region))))) return 0;
 
   const flippedReadings = await Promise.all(samples.map((region) => readRegion(flipRegion(region))));
   const isFlipped =

@@ -20,31 +20,31 @@ function readRegions({ readRegion }: Scan, regions: Region[]): Promise<RegionRea
   return Promise.all(sortedRegions.map((region) => readRegion(region)));
 }
 
-async function readLines(scan: Scan, regions: Region[]): Promise<RegionReading[]> {
+async function readLines(
+  scan: Scan,
+  regions: Region[],
+  pageLines?: RegionReading[],
+): Promise<RegionReading[]> {
   const lines = await rereadFlippedLines(scan.readRegion, await readRegions(scan, regions));
-  return rereadNumericLines(scan.readRegion, lines);
+  return rereadNumericLines(scan.readRegion, lines, { pageLines });
 }
 
 /** Merges into `lines` what `scan` finds beyond them. */
 async function addLines(lines: RegionReading[], scan: Scan, regions: Region[]): Promise<RegionReading[]> {
-  return mergeLines(
-    lines,
-    await readLines(
-      scan,
-      regions.filter((region) => !isRegionRead(lines, region)),
-    ),
-  );
+  const newRegions = regions.filter((region) => !isRegionRead(lines, region));
+  return mergeLines(lines, await readLines(scan, newRegions, lines));
+}
+
+function hasWord({ text }: RegionReading): boolean {
+  return /\p{L}{2}/u.test(text);
 }
 
 /** The region of a display is large and covers its caption, so it competes only with lines without a word. */
 async function addDisplayLines(lines: RegionReading[], display: Scan): Promise<RegionReading[]> {
-  const hasWord = ({ text }: RegionReading): boolean => /\p{L}{2}/u.test(text);
-  const mergedLines = await addLines(
-    lines.filter((line) => !hasWord(line)),
-    display,
-    display.regions,
-  );
-  return [...lines.filter(hasWord), ...mergedLines.filter((line) => !hasWord(line))];
+  const wordlessLines = lines.filter((line) => !hasWord(line));
+  const newRegions = display.regions.filter((region) => !isRegionRead(wordlessLines, region));
+  const newLines = (await readLines(display, newRegions, lines)).filter((line) => !hasWord(line));
+  return [...lines.filter(hasWord), ...mergeLines(wordlessLines, newLines)];
 }
 
 /** Returns the scan in which the lines that cross the upright page are horizontal, if it has any. */
@@ -81,7 +81,9 @@ async function readFirstPass(
     const otherLines = lines.filter((otherLine) => otherLine !== line);
     return !isDeepStrictEqual(result, getSupportedResult(layOutPage(otherLines, scan.image)));
   }
-  return rereadNumericLines(scan.readRegion, lines, (line) => !isReliable(line) && affectsResult(line));
+  return rereadNumericLines(scan.readRegion, lines, {
+    isNeeded: (line) => !isReliable(line) && affectsResult(line),
+  });
 }
 
 /** Yields the text of an image, then the result of each further pass. A pass runs only when it is asked for. */
@@ -109,7 +111,11 @@ export async function* readPages(
     yield stackPages(layOutPage(uprightLines, upright.image), await readHorizontalText(runTask, crosswise));
   }
 
-  const coarse = await scanImage(runTask, upright.image, PIXEL_COUNTS.coarse);
+  // A small detection does not fill the cores, so the last pass's runs beside this one.
+  const [coarse, display] = await Promise.all([
+    scanImage(runTask, upright.image, PIXEL_COUNTS.coarse),
+    scanDisplay(runTask, upright.image),
+  ]);
   lines = await addLines(lines, coarse, coarse.regions);
   yield layOutPage(lines, upright.image);
 
@@ -119,5 +125,5 @@ export async function* readPages(
     yield stackPages(layOutPage(lines, upright.image), stampPage);
   }
 
-  yield layOutPage(await addDisplayLines(lines, await scanDisplay(runTask, upright.image)), upright.image);
+  yield layOutPage(await addDisplayLines(lines, display), upright.image);
 }

@@ -32,10 +32,10 @@ function rereadTallest(
   isCandidate: (line: RegionReading) => boolean,
   reread: (line: RegionReading) => Promise<RegionReading>,
 ): Promise<RegionReading[]> {
-  const candidates = lines
-    .filter(isCandidate)
-    .sort((a, b) => b.region.height - a.region.height)
-    .slice(0, count);
+  const candidates: RegionReading[] = [];
+  for (const line of lines.toSorted((a, b) => b.region.height - a.region.height)) {
+    if (candidates.length < count && isCandidate(line)) candidates.push(line);
+  }
   return Promise.all(lines.map((line) => (candidates.includes(line) ? reread(line) : line)));
 }
 
@@ -73,22 +73,29 @@ function selectMostConfident(line: RegionReading, otherReadings: RegionReading[]
     .reduce((first, second) => (second.confidence > first.confidence ? second : first), line);
 }
 
+interface NumericRereadOptions {
+  /** The lines against which a display stands out, when `lines` are only a later pass's additions. */
+  pageLines?: RegionReading[];
+  isNeeded?: (line: RegionReading) => boolean;
+}
+
 /** Replaces a display, and each doubtful line with digits that `isNeeded`, by the best of three readings. */
 export function rereadNumericLines(
   readRegion: RegionReader,
   lines: RegionReading[],
-  isNeeded: (line: RegionReading) => boolean = () => true,
+  { pageLines = lines, isNeeded = () => true }: NumericRereadOptions,
 ): Promise<RegionReading[]> {
-  const isCandidate = (line: RegionReading): boolean => isDoubtfulNumber(line) || isDisplayLine(line, lines);
+  const isCandidate = (line: RegionReading): boolean =>
+    isDisplayLine(line, pageLines) || (isDoubtfulNumber(line) && isNeeded(line));
   return rereadTallest(lines, MAX_NUMERIC_LINE_COUNT, isCandidate, async (line) => {
-    const isDisplay = isDisplayLine(line, lines);
-    if (!isDisplay && !isNeeded(line)) return line;
     const { region } = line;
     const readings = await Promise.all([
       readRegion({ ...region, height: region.height * DOT_MATRIX_HEIGHT_SCALE }, DOT_MATRIX_OPTIONS),
       readRegion(region, SEGMENT_OPTIONS),
     ]);
-    const displayReading = isDisplay ? selectDisplayReading([line, ...readings]) : undefined;
+    const displayReading = isDisplayLine(line, pageLines)
+      ? selectDisplayReading([line, ...readings])
+      : undefined;
     return { ...(displayReading ?? selectMostConfident(line, readings)), region };
   });
 }

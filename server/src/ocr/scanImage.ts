@@ -1,7 +1,7 @@
 import { cutOutRegion } from './cutOutRegion';
 import type { Reading } from './decodeCtc';
-import { rotateImage, type RgbImage } from './decodeImage';
-import type { Region, Size } from './geometry';
+import { resizeImage, rotateImage, type RgbImage } from './decodeImage';
+import { getArea, type Region, type Size } from './geometry';
 import type { TaskRunner } from './ocrTasks';
 import { alignRegion } from './orientation';
 import type { ReadingOptions, RegionReader, RegionReading } from './readRegion';
@@ -23,6 +23,8 @@ export const PIXEL_COUNTS = {
   maximum: 800_000,
 };
 
+const DETECTOR_STRIDE = 32;
+const MAX_UPSCALE = 2;
 const PHONE_SCREEN_ASPECT_RATIO = 2.2;
 
 /** A scrolling screenshot holds several screens of text, and needs as many times the pixels. */
@@ -31,12 +33,23 @@ function getDefaultPixelCount({ width, height }: Size): number {
   return Math.min(PIXEL_COUNTS.maximum, PIXEL_COUNTS.standard * screenCount);
 }
 
+/** Scales `image` to about `pixelCount` pixels here, so that fewer are sent to an OCR process. */
+function scaleForDetection(image: RgbImage, pixelCount: number): Promise<RgbImage> {
+  const scale = Math.min(MAX_UPSCALE, Math.sqrt(pixelCount / getArea(image)));
+  const scaleToStride = (length: number): number =>
+    Math.max(1, Math.round((length * scale) / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
+  return resizeImage(image, scaleToStride(image.width), scaleToStride(image.height));
+}
+
 export async function scanImage(
   runTask: TaskRunner,
   image: RgbImage,
   pixelCount = getDefaultPixelCount(image),
 ): Promise<Scan> {
-  const regions = (await runTask('detectRegions', image, pixelCount)).map(alignRegion);
+  const size = { width: image.width, height: image.height };
+  const regions = (await runTask('detectRegions', await scaleForDetection(image, pixelCount), size)).map(
+    alignRegion,
+  );
   // The lines that are read to find the page's direction are not read twice.
   const plainReadings = new Map<Region, Promise<Reading>>();
 

@@ -37,6 +37,7 @@ const MAX_CLOCK_HOUR = 23;
 const HOURS_AND_MINUTES = /\bh(?:ou)?rs?\b|\bh ?[:./]? ?m(?:in|m)?\b|^h$|\d ?h$|小时|时\s?分/im;
 const MINUTES_AND_SECONDS = /(?<!\d ?)\bsec(?:ond)?s?\b|\bmm? ?[:./] ?ss?\b|^m\ns$|^s\nm$|(?<!\d)秒/im;
 const MINUTES = /(?<!\d ?)\bmin(?:ute)?s?\b|^分钟?$/im;
+const HOURS = /(?<!\d ?)\bh(?:ou)?rs?\b|^小时$/im;
 // "09:58 min"
 const TRAILING_MINUTES = /(?<=\d) ?min$/i;
 const CLOCK_CONTEXT = new RegExp(`^(?:[ap]\\.?m\\.?$|[上下]午|${WEEKDAY_PATTERN}(?![a-z]))`, 'im');
@@ -91,11 +92,13 @@ function readValue(display: Display, panel: Panel): Reading | undefined {
   // Dials and keys print durations and numbers too, so these need a label or large digits.
   if (label !== 'remaining' && !(isProminent && panel.appliance)) return undefined;
   if (value.type === 'duration') return { durationSec: value.durationSec, isUncertain: false };
-  const hasUnit = MINUTES.test(nearbyText);
+  const hasMinutes = MINUTES.test(nearbyText);
+  const hasHours = HOURS.test(nearbyText);
+  const hasUnit = hasMinutes !== hasHours;
   if (!hasUnit && /^°/m.test(nearbyText)) return undefined;
   // A lone digit is often what remains of a display that was read in part.
   const isUncertain = !/\d ?\d/.test(display.line.text) || (!hasUnit && !(label && isProminent));
-  return { durationSec: value.value * 60, isUncertain };
+  return { durationSec: value.value * (hasHours && !hasMinutes ? 3600 : 60), isUncertain };
 }
 
 function scoreDisplay({ value, label, isProminent, line }: Display, panel: Panel): number | undefined {

@@ -18,6 +18,12 @@ it('does not take a time in ordinary print for a display', () => {
   assert.equal(isDisplayLine(lines[0], lines), false);
 });
 
+it('does not take a decimal for a display', () => {
+  const lines = [buildLine('7.5', 90), buildLine('kg', 30)];
+
+  assert.equal(isDisplayLine(lines[0], lines), false);
+});
+
 it('prefers two agreeing readings to a more confident one', () => {
   assert.equal(selectFrom(['8:39', 0.99], ['1:39', 0.9], ['1: 39', 0.92]).text, '1:39');
 });
@@ -36,6 +42,10 @@ it('lowers the confidence when no two readings agree', () => {
 
 it('lowers the confidence when only one reading is legible, and not certain', () => {
   assert.ok(selectFrom(['14', 0.5], ['14', 0.9]).confidence < 0.8);
+});
+
+it('does not take a decimal for two digits', () => {
+  assert.equal(selectFrom(['1.5', 0.99], ['1.5', 0.99]), undefined);
 });
 
 it('selects nothing when no reading is a time or two digits', () => {

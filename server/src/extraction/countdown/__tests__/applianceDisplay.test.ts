@@ -18,6 +18,7 @@ const DISPLAYS = [
   ['seven-segment digits read as letters', '# I:2S\nSpin   Rinse', 5100, 'Laundry'],
   ['a time with a gap before its 1', '# 2:2 1\nSpin   Rinse', 8460, 'Laundry'],
   ['minutes with a gap before their 1', 'Dryer\n# 6 1\nMinutes remaining', 3660, 'Laundry'],
+  ['hours beside their unit', 'Slow cooker\n# 12\nHours remaining', 43200, 'Cooker'],
   ['a dishwasher as h:mm', '# 3:15\nEco 50°   Half load   Rinse aid', 11700, 'Dishwasher'],
   ['a microwave as m:ss', '# 2:30\nPopcorn   Defrost   Reheat\nStart   Add 30 Sec', 150, 'Microwave'],
   ['a microwave in its last minute', '# :45\nPower Level   Defrost', 45, 'Microwave'],
