@@ -10,7 +10,7 @@ import { listUnitAlternatives } from '../countdown/listUnitAlternatives';
 import { GENERAL_TYPE_ID } from '../countdown/types';
 import { toLocalDate } from '../localDate';
 import { toLocationChoice } from '../location';
-import { formatMinuteOfDay, MINUTES_PER_DAY } from '../minuteOfDay';
+import { formatMinuteOfDay, getNextFullHourMinute } from '../minuteOfDay';
 import type { ItemCollection } from '../recordRef';
 import type { RecordOf } from '../records';
 import type { Draft, DraftKind, DraftValues } from './Draft';
@@ -57,11 +57,6 @@ export interface DraftSource {
   uncertainFields?: string[];
 }
 
-/** The next full hour, or the last minute of the day when that hour is tomorrow. */
-function getDefaultTime(now: Date): string {
-  return formatMinuteOfDay(Math.min((now.getHours() + 1) * 60, MINUTES_PER_DAY - 1));
-}
-
 function buildValues({ kind, fields }: DraftSource, now: Date): DraftValues {
   const known = knownFieldsSchema.parse(fields);
   return {
@@ -72,7 +67,7 @@ function buildValues({ kind, fields }: DraftSource, now: Date): DraftValues {
     isAlreadyRunning: known.isAlreadyRunning ?? false,
     allDay: known.time === undefined,
     date: known.date ?? toLocalDate(now),
-    time: known.time ?? getDefaultTime(now),
+    time: known.time ?? formatMinuteOfDay(getNextFullHourMinute(now)),
     category: known.category ?? 'general',
     repeat: known.repeat ?? 'none',
     repeatUntil: known.repeatUntil,

@@ -2,6 +2,7 @@ import { durationSecSchema, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '@snapdue/c
 import type { RecognizedItem } from '@snapdue/common/recognition';
 import { extractSubject, extractTimerLabel } from './extractSubject';
 import { interpretUtterance, type Interpretation } from './interpretUtterance';
+import { FREQUENCY_ADJECTIVE, NOT_AFTER_DETERMINER } from './keywords/calendarWords';
 import { WAKE_REQUEST } from './keywords/requestWords';
 import { CATEGORY_WORDS, COUNTDOWN_TYPE_WORDS } from './keywords/subjectWords';
 import { compilePhrase } from './patterns';
@@ -12,7 +13,9 @@ import type { UncertainField } from './timing/Timing';
 const MAX_IMPLICIT_LABEL_WORD_COUNT = 6;
 
 const WAKE = compilePhrase(WAKE_REQUEST);
-const UNREAD_REPEAT = compilePhrase('every|repeat(?:s|ing)?|recurring');
+const UNREAD_REPEAT = compilePhrase(
+  `every|repeat(?:s|ing)?|recurring|${NOT_AFTER_DETERMINER}${FREQUENCY_ADJECTIVE}`,
+);
 const findCategory = createKeywordLookup(CATEGORY_WORDS);
 const findTypeId = createKeywordLookup(COUNTDOWN_TYPE_WORDS);
 

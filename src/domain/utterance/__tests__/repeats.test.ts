@@ -4,6 +4,8 @@ describe('repeats', () => {
   it.each([
     ['every evening at seven', { repeat: 'daily', date: '2027-03-10', time: '19:00' }],
     ['daily at 8 am', { repeat: 'daily', date: '2027-03-11', time: '08:00' }],
+    ['daily 8:30am', { repeat: 'daily', time: '08:30' }],
+    ['everyday at 8 am', { repeat: 'daily', time: '08:00' }],
     ['on mondays', { repeat: 'weekly', date: '2027-03-15' }],
     ['every wednesday at 9 am', { repeat: 'weekly', date: '2027-03-17' }],
     ['once a week on friday', { repeat: 'weekly', date: '2027-03-12' }],
@@ -29,6 +31,10 @@ describe('repeats', () => {
     ['twice a day', 'daily', '2027-03-10'],
     ['every 2 hours', 'daily', '2027-03-10'],
     ['on the first thursday of every month', 'monthly', '2027-04-01'],
+    ['on the 1st and 15th of every month', 'monthly', '2027-03-15'],
+    ['1st and 15th of every month', 'monthly', '2027-03-15'],
+    ['every first and fifteenth', 'monthly', '2027-03-15'],
+    ['monthly on the 1st, 12th and the 20th', 'monthly', '2027-03-12'],
     ['every year on june 3', 'none', '2027-06-03'],
   ])('flags "%s", which a reminder cannot hold, and keeps it in the note', (phrase, repeat, date) => {
     const text = `mist the fern ${phrase}`;
@@ -52,10 +58,44 @@ describe('repeats', () => {
     expect(item).toMatchObject({ date: '2027-04-30', uncertainFields: ['repeat'] });
   });
 
-  it('does not take an adjective of the subject for a repeat', () => {
-    expect(parse('send the monthly report tomorrow')).toMatchObject({
-      title: 'Send the monthly report',
+  it('skips an occurrence whose lead has passed', () => {
+    const item = parse('remind me 2 hours before physio every day at 11am');
+
+    expect(item).toMatchObject({ date: '2027-03-11', time: '09:00', uncertainFields: [] });
+  });
+});
+
+describe('a frequency before a noun', () => {
+  it.each(['Send the monthly report', 'Buy a weekday pass'])('is only part of the title in "%s"', (title) => {
+    expect(parse(`${title} tomorrow`)).toMatchObject({ title, repeat: 'none', uncertainFields: [] });
+  });
+
+  it.each([
+    'Cancel monthly subscription',
+    'Buy a monthly pass',
+    'Submit weekly report',
+    'Buy everyday shoes',
+    'Book yearly checkup',
+  ])('stays in "%s" and flags the repeat without setting it', (title) => {
+    expect(parse(`remind me to ${title} on Friday`)).toMatchObject({
+      title,
       repeat: 'none',
+      uncertainFields: ['repeat'],
     });
+  });
+
+  it.each([
+    ['daily standup at 9am', 'Daily standup', 'daily'],
+    ['schedule a weekly review on monday', 'Weekly review', 'weekly'],
+  ])('sets a flagged repeat when it starts the name of the event in "%s"', (text, title, repeat) => {
+    expect(parse(text)).toMatchObject({ title, repeat, uncertainFields: ['repeat'] });
+  });
+
+  it.each([
+    'daily standup every day at 9am',
+    'set a daily pill reminder at 9am',
+    'remind me daily take pills at 9am',
+  ])('leaves the stated repeat of "%s" unflagged', (text) => {
+    expect(parse(text)).toMatchObject({ repeat: 'daily', uncertainFields: [] });
   });
 });

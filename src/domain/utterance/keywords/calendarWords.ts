@@ -27,6 +27,8 @@ export const HOUR_WORD = matchAny(
 );
 export const CARDINAL = `(?:\\d{1,3}|${CARDINAL_WORDS_PATTERN})`;
 export const ORDINAL = `(?:\\d{1,2}(?:st|nd|rd|th)|${ORDINAL_WORDS_PATTERN})`;
+/** "15th", or "1st, 10th and the 20th" */
+export const ORDINAL_LIST = `${ORDINAL}(?:(?:,? and |, ?| ?& ?| )(?:on )?(?:the )?${ORDINAL}){0,4}`;
 export const TIME_ZONE = matchAny('[ecmp][sd]t, gmt, utc, bst, cet, (?:eastern|central|pacific)(?: time)?');
 
 /** After one of these, a number is a quantity or an address, not a date or a time. */
@@ -42,3 +44,22 @@ export const CLAUSE_WORD = matchAny(`
   at, to, that, about, for, from, and, so, i, we, is, in, on, with, please, remind, set, add, put, thanks,
   called, named, labell?ed, because, around, by, starting
 `);
+
+/** Words that are adverbs in "pay it monthly" and adjectives in "a monthly pass". */
+export const FREQUENCY_ADJECTIVE = matchAny(`
+  hourly, daily, everyday, nightly, weekly, fortnightly, monthly, bi-?(?:week|month)ly, quarterly, yearly
+`);
+
+/** Words before which a frequency is a repeat: "daily after lunch", "a daily pill reminder". */
+const REPEAT_FOLLOWER = matchAny(`
+  ${CLAUSE_WORD}, before, after, until, till, through, between, during, except, but, when, while, beginning,
+  this, next, every, each, of, basis, today, tomorrow, tonight, noon, midnight, half, quarter, first thing,
+  ${WEEKDAY}s?, ${DAY_PART}s?, ${CARDINAL}(?:[ap]m)?, ${ORDINAL}, repeat(?:ing)?, recurring,
+  (?:\\w+ |wake[ -]up )?(?:reminder|alarm|alert|notification|event)s?
+`);
+
+/** Matches at the end of a frequency word that does not describe the next word. */
+export const NOT_BEFORE_NOUN = `(?:(?<=\\b(?:remind|wake) me \\w+)|(?![ -](?!${REPEAT_FOLLOWER}\\b)\\w))`;
+
+/** After a definite determiner, a frequency describes the subject: "the monthly report". */
+export const NOT_AFTER_DETERMINER = '(?<!\\b(?:the|my|our|his|her|their) )';

@@ -89,8 +89,8 @@ export const SUBJECT_LEAD_IN = matchAny(`
 /** Words that lose their complement when a timing phrase is removed: "the party is …". */
 export const DANGLING_WORD = matchAny(`
   is, are, will be, it's, that's, which, that, and, or, for, to, at, of, from, by, an?, the, my, added,
-  starting, starts, scheduled, happening, only, sometime, no, wait, sorry, actually, i mean,
-  make (?:that|it), (?<!\\b(?:put|turn|switch|try|log|leave)\\b.*)on
+  starting, starts, scheduled, happening, only, sometime, actually, i mean,
+  (?<!\\b(?:put|turn|switch|try|log|leave)\\b.*)on
 `);
 
 /** A whole clause that names no subject. */

@@ -1,6 +1,6 @@
 import { ONE_DIGIT_WORD_PATTERN, TWO_DIGIT_WORDS_PATTERN } from '@snapdue/common/numberWords';
 import { compilePhrase, MASK, matchAny } from '../patterns';
-import { CARDINAL, DAY_PART, HOUR_WORD, MONTH, WEEKDAY } from './calendarWords';
+import { CARDINAL, DAY_PART, HOUR_WORD, MONTH, NOT_BEFORE_NOUN, WEEKDAY } from './calendarWords';
 
 export interface RewriteRule {
   regex: RegExp;
@@ -35,7 +35,6 @@ const SPELLINGS: [variants: string, replacement: string][] = [
   ['tonite|to night', 'tonight'],
   ['mid[ -]?day', 'noon'],
   ['after noon', 'afternoon'],
-  ['everyday', 'every day'],
   ['week days', 'weekdays'],
   ['count down', 'countdown'],
   ['calender', 'calendar'],
@@ -46,6 +45,7 @@ const SPELLINGS: [variants: string, replacement: string][] = [
   ['weds?', 'wednesday'],
   ['thu(?:rs?)?', 'thursday'],
   ['fri', 'friday'],
+  [`everyday${NOT_BEFORE_NOUN}`, 'every day'],
   // Without a date word or a time beside them, "sat" and "sun" are ordinary words.
   ['sat(?:(?<=\\b(?:on|this|next|every|by) sat)|(?= (?:at )?\\d))', 'saturday'],
   ['sun(?:(?<=\\b(?:on|this|next|every|by) sun)|(?= (?:at )?\\d))', 'sunday'],

@@ -34,6 +34,8 @@ export interface TimingReading {
   uncertainField?: UncertainField;
   /** True for a reading that yields to any other of the same field. */
   isWeak?: boolean;
+  /** True when the words also stay in the title, as "daily" does in "daily standup". */
+  isPartOfSubject?: boolean;
 }
 
 export type TimingPhrase = TimingReading & TextRange;

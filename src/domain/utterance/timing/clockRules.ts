@@ -27,8 +27,15 @@ const BEFORE_CLAUSE = `(?:${CLAUSE_END}|(?= ${CLAUSE_WORD}\\b))`;
 const SCHEDULING_WORD = matchAny('alarms?, reminder, set(?: it)?, up, calendar, appointment, meeting, call');
 const RANGE_SEPARATOR = '(?: ?[-–] ?| (?:to|and|until|till) )';
 const BEFORE_TYPED_RANGE = '(?=[\\d:]{1,5} ?(?:[ap]m ?)?[-–] ?[\\d:]{1,5} ?[ap]m)';
-const END_CLOCK = `(?<endHour>${HOUR_12})(?::\\d\\d| thirty)?(?: ?(?<endMeridiem>am|pm))?`;
+const END_CLOCK = `(?<endHour>${HOUR_12}|noon|midnight)(?::\\d\\d| thirty)?(?: ?(?<endMeridiem>am|pm))?`;
 const ROUND_OFFSET = 'half|quarter|five|ten|twenty(?:[ -]five)?|5|10|2[05]';
+const TO = ' (?:to|until|till?) ';
+// "10 to 12" is both a range and ten minutes to twelve.
+const AMBIGUOUS_RANGE = `(?:5|10) (?:to|till?) (?:1[0-2]|[1-9]|noon|midnight)\\b(?![:.]\\d)`;
+// In digits, it is a range unless a preposition asks for a point in time. "20 to 22" always is.
+const NOT_TYPED_RANGE = `(?<![:.])(?!(?<!${AT}|\\bfor )${AMBIGUOUS_RANGE}|\\d+${TO}(?:1[3-9]|2\\d))`;
+const MARK_AMBIGUOUS_RANGE = `(?=(?<ambiguousRange>${AMBIGUOUS_RANGE})|)`;
+const RANGE = `${MARK_AMBIGUOUS_RANGE}${HOUR}${MINUTE}?${TO}${END_CLOCK}${NOT_COUNT}`;
 const DAY_PART_PREPOSITION = '(?:early |late |first thing )?(?:in|for|during) the |at (?=night)';
 const TIMER_LENGTH = `(?<count>${CARDINAL})(?::(?<seconds>[0-5]\\d))?`;
 const BEFORE_CLOCK_MARKER = "(?= ?(?:am|pm|o'clock))";
@@ -59,10 +66,11 @@ function readUnmarkedClock(groups: Groups): TimingReading | undefined {
 function readRangeStart(groups: Groups): TimingReading | undefined {
   // "from 11 to 1 pm" starts in the morning, and "from 2 to 4 pm" does not.
   const isSameHalfOfDay = parseNumber(groups.hour ?? '') % 12 <= parseNumber(groups.endHour ?? '') % 12;
-  return readClock({
+  const reading = readClock({
     ...groups,
     meridiem: groups.meridiem ?? (isSameHalfOfDay ? groups.endMeridiem : undefined),
   });
+  return reading && groups.ambiguousRange ? { ...reading, uncertainField: 'time' } : reading;
 }
 
 function readRelativeClock({
@@ -70,6 +78,7 @@ function readRelativeClock({
   direction,
   hour = '',
   meridiem,
+  ambiguousRange,
 }: Groups): TimingReading | undefined {
   const base = toClock({ noon: '12', midnight: '00' }[hour] ?? hour, 0, hour === 'noon' ? 'pm' : meridiem);
   const minute = { half: 30, quarter: 15 }[offset] ?? parseNumber(offset);
@@ -80,7 +89,10 @@ function readRelativeClock({
     return { timing: { clock: { ...base, minute } } };
   }
   const previousHour = base.is24Hour ? (base.hour + 23) % 24 : base.hour - 1 || 12;
-  return { timing: { clock: { ...base, hour: previousHour, minute: 60 - minute } } };
+  return {
+    timing: { clock: { ...base, hour: previousHour, minute: 60 - minute } },
+    uncertainField: ambiguousRange ? 'time' : undefined,
+  };
 }
 
 function readNamedClock({ name }: Groups): TimingReading {
@@ -124,10 +136,18 @@ export const CLOCK_RULES: TimingRule[] = [
   ),
   // "a quarter to six", "at half six"
   defineRule(
-    `${PREPOSITION}(?:a )?(?<offset>${ROUND_OFFSET}|${CARDINAL}(?= (?:minutes )?past| minutes to))` +
+    `${PREPOSITION}(?:a )?${NOT_TYPED_RANGE}${MARK_AMBIGUOUS_RANGE}` +
+      `(?<offset>${ROUND_OFFSET}|${CARDINAL}(?= (?:minutes )?past| minutes to))` +
       `(?:(?: minutes)? (?<direction>past|after|to|till?)|(?<=(?:at|for) half)) ` +
       `(?<hour>${HOUR_12}|noon|midnight)${O_CLOCK}?${MERIDIEM}?${NOT_COUNT}`,
     readRelativeClock,
+  ),
+  // "5 to 9 pm", "two to four pm", but not the change in "move my 3 to 4 pm"
+  defineRule(`${AT}?(?<!ty[ -]|\\bmy )(?=${HOUR_12}\\b)${RANGE}(?<=[ap]m|noon|midnight)`, readRangeStart),
+  // "2 to 4" after "at" or a date, and "10 to 12" at the end of a clause, but not "10 to 12 eggs"
+  defineRule(
+    `(?:${AT}|(?<=${MASK},? )|(?=${AMBIGUOUS_RANGE}${BEFORE_CLAUSE}))(?=[\\d:]+${TO}\\d)${RANGE}`,
+    readRangeStart,
   ),
   // "12 noon"
   defineRule(

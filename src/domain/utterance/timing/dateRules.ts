@@ -1,3 +1,4 @@
+import { listMatches } from '@snapdue/common/listMatches';
 import { ONE_DIGIT_WORD_PATTERN, parseNumber, TWO_DIGIT_WORDS_PATTERN } from '@snapdue/common/numberWords';
 import { casual, GB } from 'chrono-node/en';
 import { addDays } from 'date-fns/addDays';
@@ -6,6 +7,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { min } from 'date-fns/min';
 import { setDate } from 'date-fns/setDate';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -17,12 +19,14 @@ import {
   HOLIDAYS,
   MONTH,
   ORDINAL,
+  ORDINAL_LIST,
   WEEKDAY,
   WEEKDAY_NAMES,
 } from '../keywords/calendarWords';
 import { CLAUSE_END, compilePhrase, MASK, matchAny } from '../patterns';
 import type { DayPart, Groups, TimingContext, TimingReading, TimingRule } from './Timing';
 
+const ORDINAL_REGEX = compilePhrase(ORDINAL, 'g');
 const MONTH_FIRST_LOCALE = /^(?:en$|zh|ja|ko)|[-_](?:US|CA|PH)\b/i;
 
 const START_PREPOSITION = matchAny(
@@ -43,6 +47,8 @@ const DOTTED_DATE = '\\d\\d?[.-]\\d\\d?[.-]20\\d\\d';
 const SLASHED_DATE = '(?!24/7)\\d\\d?/\\d\\d?(?:/(?:20)?\\d\\d)?';
 const NEXT_MONTH_BEFORE = '(?:(?<monthBefore>next) month,? (?:on )?)?';
 const MONTH_AFTER = ' (?:day )?(?:of )?(?<monthAfter>the|this|next) month';
+// At "1st and 15th" before a masked "of every month"
+const BEFORE_REPEATED_DAYS = `(?=${ORDINAL}(?:,| and| &) ${ORDINAL_LIST} ${MASK})`;
 const WEEK_BEFORE = '(?:(?<weekBefore>this|next) week,? (?:on )?)?';
 const WEEKDAY_MODIFIER = '(?:(?:(?:this|the) (?:up)?coming|(?<modifier>this|next|last|coming)) )?';
 
@@ -55,6 +61,12 @@ function resolveDate(phrase: string, today: Date, parser = casual): Date {
 export function findDayOfMonth(day: number, from: Date): Date {
   const candidates = [0, 1, 2].map((monthCount) => setDate(addMonths(startOfMonth(from), monthCount), day));
   return candidates.find((date) => date.getDate() === day && date >= from) ?? new Date(NaN);
+}
+
+/** Returns the first date on or after `from` that is in a list such as "1st and 15th", and the list's length. */
+export function findNextListedDay(dayList: string, from: Date): { date: Date; dayCount: number } {
+  const dates = listMatches(dayList, ORDINAL_REGEX).map(([day]) => findDayOfMonth(parseNumber(day), from));
+  return { date: min(dates), dayCount: dates.length };
 }
 
 function readNamedDate(date: Date, { weekday }: Groups): TimingReading {
@@ -77,13 +89,16 @@ function readNumericDate(groups: Groups, { today, locale }: TimingContext): Timi
   return Number.isNaN(date.getTime()) ? undefined : readNamedDate(date, groups);
 }
 
-function readDayOfMonth(groups: Groups, { today }: TimingContext): TimingReading {
+function readDayOfMonth(groups: Groups, { today, hasRepeat }: TimingContext): TimingReading {
   const isNextMonth = groups.monthBefore !== undefined || groups.monthAfter === 'next';
-  const date = findDayOfMonth(
-    parseNumber(groups.day ?? ''),
+  const { date, dayCount } = findNextListedDay(
+    groups.dayList ?? '',
     isNextMonth ? startOfMonth(addMonths(today, 1)) : today,
   );
-  return { ...readNamedDate(date, groups), timing: { date, dateCycle: 'month' } };
+  const timing = { date, dateCycle: 'month' } as const;
+  return dayCount > 1
+    ? { timing, uncertainField: hasRepeat ? 'repeat' : 'date' }
+    : { ...readNamedDate(date, groups), timing };
 }
 
 function addOffset(date: Date, { count = '', unit = 'day' }: Groups): Date {
@@ -181,9 +196,9 @@ export const DATE_RULES: TimingRule[] = [
       `(?: of (?:(?:(?<which>the|this|next) )?month|${MONTH_NAME})|(?<=the (?:end|start|\\w+ day))(?= ${MASK}))`,
     readMonthEdge,
   ),
-  // "monday the 28th", but not "the second floor"
+  // "monday the 28th", "the 1st and 15th", but not "the second floor"
   defineRule(
-    `${NEXT_MONTH_BEFORE}${NAMED_WEEKDAY}(?:the |(?<=(?:\\bon|day|${MASK}) ))(?<day>${ORDINAL})` +
+    `${NEXT_MONTH_BEFORE}${NAMED_WEEKDAY}(?:the |(?<=(?:\\bon|day|${MASK}) )|${BEFORE_REPEATED_DAYS})(?<dayList>${ORDINAL_LIST})(?! and ${ORDINAL}\\b)` +
       `(?:${MONTH_AFTER}|${CLAUSE_END}|(?= (?:${CLAUSE_WORD}\\b|\\d))|` +
       `(?<=\\b(?:on|by|day) the ${ORDINAL})(?! of\\b)${NOT_COUNT})`,
     readDayOfMonth,

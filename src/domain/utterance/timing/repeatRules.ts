@@ -2,9 +2,21 @@ import type { Repeat } from '@snapdue/common/fields';
 import { parseNumber } from '@snapdue/common/numberWords';
 import { addDays } from 'date-fns/addDays';
 import { listWeekdayRange } from '../../listWeekdayRange';
-import { CARDINAL, DAY_PART, MONTH, ORDINAL, WEEKDAY, WEEKDAY_NAMES } from '../keywords/calendarWords';
+import {
+  CARDINAL,
+  DAY_PART,
+  FREQUENCY_ADJECTIVE,
+  MONTH,
+  NOT_AFTER_DETERMINER,
+  NOT_BEFORE_NOUN,
+  ORDINAL,
+  ORDINAL_LIST,
+  WEEKDAY,
+  WEEKDAY_NAMES,
+} from '../keywords/calendarWords';
+import { CALENDAR_VERB } from '../keywords/requestWords';
 import { compilePhrase, matchAny } from '../patterns';
-import { findDayOfMonth } from './dateRules';
+import { findNextListedDay } from './dateRules';
 import type { DayPart, Groups, TimingContext, TimingReading, TimingRule } from './Timing';
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
@@ -25,12 +37,13 @@ const UNIT = matchAny(`minute, hour, day, week, fortnight, month, quarter, year,
 const LIST_SEPARATOR = '(?:,? and |,? |, ?| ?[&/] ?)(?:every |on )?';
 const WEEKDAY_LIST = `(?<weekdayList>${WEEKDAY}s?(?:${LIST_SEPARATOR}${WEEKDAY}s?){0,6})`;
 const FREQUENCY = `(?:twice|thrice|${CARDINAL} times)`;
-// After a definite determiner the word describes the subject: "the monthly report".
-const NOT_ADJECTIVE = '(?:(?<!\\b(?:the|my|our|his|her|their) )|(?=\\w+ (?:reminder|alarm)))';
+const NOT_ADJECTIVE = `(?:${NOT_AFTER_DETERMINER}|(?=\\w+ (?:reminder|alarm)))`;
+const EVENT_NAME_START = `(?<=^(?:an? )?|\\b(?:${CALENDAR_VERB}|set|put) an? )`;
+const WORKING_DAY = '(?:week|work(?:ing)? ?)day';
 const OF_EVERY_MONTH = '(?:of |in )?(?:every|each|the) month';
 const WEEKDAY_RANGE = `(?<first>${WEEKDAY})(?: (?:through|thru|to) | ?- ?)(?<last>${WEEKDAY})`;
 const EVERY_UNSUPPORTED_UNIT = `(?:${EVERY}|once an?)(?= (?:minute|hour|fortnight|quarter|year))`;
-const UNSUPPORTED_ADVERB = 'hourly|fortnightly|bi-?(?:week|month)ly|quarterly|yearly|annually';
+const UNSUPPORTED_ADVERB = 'hourly|fortnightly|bi-?(?:week|month)ly|quarterly|yearly';
 const SUPPORTED_UNIT = `(?:(?<unit>day|week|month)(?: of the week)?|(?<dayPart>${DAY_PART}))`;
 
 function getNearestRepeat(unit: string): Repeat {
@@ -47,6 +60,18 @@ function readUnit({ unit = '', dayPart }: Groups): TimingReading {
 
 function readUnsupportedUnit(groups: Groups): TimingReading {
   return { ...readUnit(groups), uncertainField: 'repeat' };
+}
+
+function readEventAdjective(groups: Groups): TimingReading {
+  return { ...readUnit(groups), uncertainField: 'repeat', isWeak: true, isPartOfSubject: true };
+}
+
+function readDaysOfMonth({ dayList = '' }: Groups, { today }: TimingContext): TimingReading {
+  const { date, dayCount } = findNextListedDay(dayList, today);
+  return {
+    timing: { repeat: 'monthly', date, dateCycle: 'month' },
+    uncertainField: dayCount > 1 ? 'repeat' : undefined,
+  };
 }
 
 function readWeekdays(weekdays: number[], isSupported: boolean): TimingReading {
@@ -111,7 +136,8 @@ export const REPEAT_RULES: TimingRule[] = [
   ),
   // "on weekdays"
   defineRule(
-    `(?:${EVERY} |on |for )?(?:(?:week|work(?:ing)? ?)days?|(?<weekend>weekends|(?<=(?:every|each) )weekend))`,
+    `(?:${EVERY} |on |for )?(?:${WORKING_DAY}(?:s|(?<=(?:every|each) ${WORKING_DAY})|${NOT_BEFORE_NOUN})|` +
+      `(?<weekend>weekends|(?<=(?:every|each) )weekend))`,
     ({ weekend }) => readWeekdays(weekend ? WEEKEND_DAYS : WORKING_DAYS, false),
   ),
   // "every two weeks", "twice a day"
@@ -122,23 +148,26 @@ export const REPEAT_RULES: TimingRule[] = [
   ),
   // "fortnightly"
   defineRule(
-    `${NOT_ADJECTIVE}(?<unit>${UNSUPPORTED_ADVERB}|${FREQUENCY} (?:dai|week|month)ly)`,
+    `${NOT_ADJECTIVE}(?<unit>(?:${UNSUPPORTED_ADVERB})${NOT_BEFORE_NOUN}|annually|${FREQUENCY} (?:dai|week|month)ly)`,
     readUnsupportedUnit,
   ),
   // "every" in "every june 3rd"
   defineRule(`every(?= ${MONTH}\\b)`, () => readUnsupportedUnit({ unit: 'year' })),
-  // "every 15th"
-  defineRule(`${EVERY} (?<day>${ORDINAL})(?: of (?:the|each|every) month)?`, ({ day = '' }, { today }) => ({
-    timing: { repeat: 'monthly', date: findDayOfMonth(parseNumber(day), today), dateCycle: 'month' },
-  })),
+  // "every 1st and 15th"
+  defineRule(`${EVERY} (?<dayList>${ORDINAL_LIST})(?: of (?:the|each|every) month)?`, readDaysOfMonth),
   // "every evening"
   defineRule(`(?:${EVERY}|once (?:a|per|every))(?: one| 1)? ${SUPPORTED_UNIT}`, readUnit),
   // "in the mornings"
   defineRule(`(?:in the|on) (?<dayPart>${DAY_PART})s`, readUnit),
   // "on a weekly basis"
   defineRule(
-    `(?:on a )?${NOT_ADJECTIVE}(?:(?<unit>daily|weekly|monthly)|(?<dayPart>night)ly)(?: basis)?`,
+    `(?:on a )?${NOT_ADJECTIVE}(?:(?<unit>daily|weekly|monthly)|(?<dayPart>night)ly)${NOT_BEFORE_NOUN}(?: basis)?`,
     readUnit,
+  ),
+  // "weekly" in "schedule a weekly review", but not in "buy a weekly pass"
+  defineRule(
+    `(?=${FREQUENCY_ADJECTIVE})${EVENT_NAME_START}(?<unit>${FREQUENCY_ADJECTIVE})`,
+    readEventAdjective,
   ),
   // "for the next ten days"
   defineRule(`for (?:the next )?(?:(?<count>${CARDINAL}|a) )?(?<unit>day|week|month)s?`, readRepeatLength),

@@ -17,7 +17,10 @@ interface Schedule {
 const DATE_FORMAT = 'yyyy-MM-dd';
 
 /** Lists the days that the timing can mean, earliest first. */
-function listCandidateDays({ date, dateCycle, weekdays, repeat, clock }: Timing, today: Date): Date[] {
+function listCandidateDays(
+  { date, dateCycle, weekdays, repeat, clock, dayPart }: Timing,
+  today: Date,
+): Date[] {
   if (date === undefined || weekdays !== undefined) {
     // From yesterday: at 00:30, "at one at night" still belongs to the night that began yesterday.
     const days = Array.from({ length: 9 }, (_, index) => addDays(date ?? today, date ? index : index - 1));
@@ -31,7 +34,9 @@ function listCandidateDays({ date, dateCycle, weekdays, repeat, clock }: Timing,
   if (dateCycle === 'month') {
     return [date, findDayOfMonth(date.getDate(), addDays(date, 1))];
   }
-  return repeat === 'daily' ? [date, addDays(date, 1)] : [date];
+  // At 00:30, "tonight at one" also belongs to the night that began yesterday.
+  const isTonight = dayPart === 'night' && date.getTime() === today.getTime();
+  return [...(isTonight ? [addDays(date, -1)] : []), date, ...(repeat === 'daily' ? [addDays(date, 1)] : [])];
 }
 
 function formatRepeatUntil({ repeatUntil, repeatDayCount }: Timing, firstDay: Date): string | undefined {
@@ -50,12 +55,18 @@ export function resolveSchedule(timing: Timing, context: TimeContext): Schedule 
     return undefined;
   }
 
-  const isUpcoming = (day: Date): boolean =>
-    time ? setMinutes(day, time.minuteOfDay) > context.now : day >= today;
-  const upcomingDay = listCandidateDays(timing, today).find(isUpcoming);
   const leadMinutes = Math.round((timing.leadSec ?? 0) / 60);
   const isLeadUnusable = !time && leadMinutes % MINUTES_PER_DAY !== 0;
-  const dueMinute = (time?.minuteOfDay ?? 0) - (isLeadUnusable ? 0 : leadMinutes);
+  const eventMinute = time?.minuteOfDay ?? 0;
+  const dueMinute = eventMinute - (isLeadUnusable ? 0 : leadMinutes);
+  const isUpcoming = (day: Date, minute: number): boolean =>
+    time ? setMinutes(day, minute) > context.now : setMinutes(day, minute) >= today;
+  const candidateDays = listCandidateDays(timing, today);
+  // A series skips an occurrence whose lead has passed. A single event keeps its day, and is flagged.
+  const upcomingDay =
+    candidateDays.find((day) => timing.repeat && isUpcoming(day, dueMinute)) ??
+    candidateDays.find((day) => isUpcoming(day, eventMinute));
+  const hasLeadPassed = upcomingDay !== undefined && !isUpcoming(upcomingDay, dueMinute);
   const dayOffset = Math.floor(dueMinute / MINUTES_PER_DAY);
   const firstDay = addDays(upcomingDay ?? today, dayOffset);
   const repeatUntil = formatRepeatUntil(timing, firstDay);
@@ -68,7 +79,7 @@ export function resolveSchedule(timing: Timing, context: TimeContext): Schedule 
       ...(repeatUntil && { repeatUntil }),
     },
     uncertainFields: [
-      ...(time?.isUncertain || isLeadUnusable ? (['time'] as const) : []),
+      ...(time?.isUncertain || isLeadUnusable || (time && hasLeadPassed) ? (['time'] as const) : []),
       ...(upcomingDay === undefined || firstDay < today ? (['date'] as const) : []),
       ...(timing.repeatUntil && !repeatUntil ? (['repeat'] as const) : []),
     ],

@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { MINUTES_PER_DAY, MINUTES_PER_HALF_DAY } from '../../minuteOfDay';
+import { getNextFullHourMinute, MINUTES_PER_DAY, MINUTES_PER_HALF_DAY } from '../../minuteOfDay';
 import { AFTERNOON_SUBJECT, MORNING_SUBJECT } from '../keywords/subjectWords';
 import { compilePhrase } from '../patterns';
 import type { Clock, DayPart, Timing } from './Timing';
@@ -73,9 +73,9 @@ export function resolveTime(timing: Timing, context: TimeContext): ResolvedTime 
     return undefined;
   }
   const minuteOfDay = DEFAULT_HOURS[timing.dayPart] * 60;
-  const isToday = timing.date !== undefined && isSameDay(timing.date, context.now);
+  const { date, dateCycle, repeat } = timing;
+  const isOnlyToday = date !== undefined && isSameDay(date, context.now) && !dateCycle && !repeat;
   // "Tonight" said at 21:00 must not be overdue at once.
-  return isToday && minuteOfDay <= getMinuteOfDay(context.now)
-    ? undefined
-    : { minuteOfDay, isUncertain: true };
+  const hasPassed = isOnlyToday && minuteOfDay <= getMinuteOfDay(context.now);
+  return { minuteOfDay: hasPassed ? getNextFullHourMinute(context.now) : minuteOfDay, isUncertain: true };
 }
