@@ -53,6 +53,7 @@ describe('prepareCapture', () => {
   it.each([
     [4032, 3024, [[{ width: 1600 }]]],
     [1170, 2532, [[{ height: 1600 }]]],
+    [816, 2260, [[{ height: 1600 }]]],
     [800, 600, []],
   ])('limits the longer side of %d x %d to 1600 px', async (width, height, expectedCalls) => {
     const { context } = mockSourceImage(width, height);
@@ -61,6 +62,21 @@ describe('prepareCapture', () => {
 
     expect(context.resize.mock.calls).toEqual(expectedCalls);
   });
+
+  it.each([
+    [1080, 4800, [[{ height: 2560 }]]],
+    [1080, 12000, [[{ height: 4096 }]]],
+    [500, 3000, []],
+  ])(
+    'keeps a scrolling screenshot of %d x %d wide, up to a height of 4096 px',
+    async (width, height, expectedCalls) => {
+      const { context } = mockSourceImage(width, height);
+
+      await devicePhotoFiles.prepareCapture('file:///cache/source.png');
+
+      expect(context.resize.mock.calls).toEqual(expectedCalls);
+    },
+  );
 
   it('encodes even a small photo again as JPEG, which drops its metadata', async () => {
     const { image } = mockSourceImage(800, 600);
