@@ -6,5 +6,6 @@ export function findPastField({ values, recordId }: Draft, now: Date): 'date' | 
   if (recordId !== undefined || values.kind !== 'reminder' || values.repeat !== 'none') return undefined;
   const today = toLocalDate(now);
   if (values.date < today) return 'date';
-  return values.date === today && !values.allDay && values.time < toLocalTime(now) ? 'time' : undefined;
+  // The current minute counts as past, because a reminder comes due at its first second.
+  return values.date === today && !values.allDay && values.time <= toLocalTime(now) ? 'time' : undefined;
 }
