@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CountdownType } from '../../domain/records';
 import { useCountdownTypes } from '../../hooks/useCountdownTypes';
@@ -28,8 +28,21 @@ export function TypeGrid({ selectedTypeId, onSelect }: TypeGridProps): ReactElem
   const cellStyle = [styles.cell, isNarrow && styles.wideCell];
   const editableType = types.find(({ id, builtIn }) => id === selectedTypeId && !builtIn);
 
-  // The user creates a type from this grid in order to start it.
+  const isCreatingType = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      isCreatingType.current = false;
+    }, []),
+  );
+
+  function openNewTypeForm(): void {
+    isCreatingType.current = true;
+    router.push('/countdown-type');
+  }
+
+  // The user creates a type from this grid in order to start it. Undo and an import also add types.
   const selectAddedType = useEffectEvent((storedTypes: readonly CountdownType[]) => {
+    if (!isCreatingType.current) return;
     const addedType = storedTypes.find((stored) => !types.some(({ id }) => id === stored.id));
     if (addedType && addedType.id !== selectedTypeId) onSelect(addedType);
   });
@@ -55,7 +68,7 @@ export function TypeGrid({ selectedTypeId, onSelect }: TypeGridProps): ReactElem
           </View>
         ))}
         <View style={cellStyle}>
-          <Touchable onPress={() => router.push('/countdown-type')} style={[styles.tile, styles.newTile]}>
+          <Touchable onPress={openNewTypeForm} style={[styles.tile, styles.newTile]}>
             <Icon name="add" size={30} color="textMuted" />
             <Text variant="captionStrong" color="textMuted" align="center">
               {t('countdown.newType')}

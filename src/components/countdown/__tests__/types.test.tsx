@@ -65,6 +65,26 @@ it('selects a type that was just created', async () => {
   expect(app.getRecords('countdowns')[0].label).toBe('Pizza');
 });
 
+it.each([
+  ['', []],
+  [', also after a cancelled "New type"', ['New type', 'Close']],
+])('keeps the chosen type and duration when a deleted type is restored%s', async (_, buttonNames) => {
+  const app = await openCountdownForm({ countdownTypes: [buildCountdownType({ id: 'eggs' })] });
+  for (const name of buttonNames) await press(name);
+  await press('Soft eggs', 'radio');
+  await press(/^Edit/);
+  await press('Delete');
+  await press('Tea', 'radio');
+  await typeText('minutes', '17');
+
+  await press('Undo');
+  await press('Start');
+
+  expect(app.getRecords('countdowns')).toEqual([
+    expect.objectContaining({ typeId: 'tea', durationSec: 1020 }),
+  ]);
+});
+
 it('offers no fifth quick duration', async () => {
   const type = buildCountdownType({ id: 'eggs', quickDurationsSec: [60, 120, 180, 240] });
 
