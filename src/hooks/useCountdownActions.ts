@@ -1,8 +1,10 @@
+import { useRef } from 'react';
 import { endCountdown, isActive, pauseCountdown, resumeCountdown } from '../domain/countdown/timer';
 import { getDefaultDurationSec } from '../domain/countdown/types';
 import { buildCountdown } from '../domain/draft/buildRecords';
 import type { Countdown, CountdownType } from '../domain/records';
 import { restartStoredCountdown, restoreCountdownTiming, startCountdown } from '../store/countdowns';
+import type { Toast } from '../store/overlayStore';
 import { openTimer } from './navigation';
 import { useOverlay, useStores } from './useStores';
 import { useTimerLimitBanner } from './useTimerLimitBanner';
@@ -23,6 +25,7 @@ export function useCountdownActions(): CountdownActions {
   const showTimerLimit = useTimerLimitBanner();
   const { feedback, createId } = stores.services;
   const { put } = stores.countdowns.getInitialState();
+  const lastUndo = useRef<{ countdownId: string; toast: Toast }>(undefined);
 
   function reportStart(hasStarted: boolean): boolean {
     if (hasStarted) feedback.playHaptic('tap');
@@ -33,7 +36,15 @@ export function useCountdownActions(): CountdownActions {
   // End and Restart are next to Pause, and both discard the elapsed time.
   function offerUndo(message: string, previous: Countdown): void {
     const onPress = (): void => void reportStart(restoreCountdownTiming(stores, previous));
-    showToast({ message, action: { label: t('common.undo'), onPress } });
+    const last = lastUndo.current;
+    const isRepeated =
+      last?.countdownId === previous.id &&
+      last.toast.message === message &&
+      last.toast === stores.overlay.getState().toast;
+    // After a double tap, Undo returns to the timing before the first tap.
+    const toast = isRepeated ? last.toast : { message, action: { label: t('common.undo'), onPress } };
+    lastUndo.current = { countdownId: previous.id, toast };
+    showToast(toast);
   }
 
   return {

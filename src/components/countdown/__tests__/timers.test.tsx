@@ -69,6 +69,29 @@ describe('the full-screen timer', () => {
     expect(screen.getByText('02:14')).toBeOnTheScreen();
   });
 
+  it('returns to the time before the first tap when a double tap on Restart is undone', async () => {
+    await renderTimer();
+    await advanceTime(46_000);
+    await press('Restart');
+    await press('Restart');
+
+    await press('Undo');
+
+    expect(screen.getByText('02:14')).toBeOnTheScreen();
+  });
+
+  it('undoes only the second Restart once the first Undo has expired', async () => {
+    await renderTimer();
+    await advanceTime(46_000);
+    await press('Restart');
+    await advanceTime(10_000);
+    await press('Restart');
+
+    await press('Undo');
+
+    expect(screen.getByText('02:50')).toBeOnTheScreen();
+  });
+
   it('keeps the screen awake until it closes', async () => {
     const { services } = await renderTimer();
     const release = services.keepScreenAwake.mock.results.at(-1).value;
