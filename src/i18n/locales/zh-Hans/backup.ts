@@ -53,7 +53,7 @@ export const backup = {
     },
     damaged: { title: '这份备份已损坏', body: '文件可能没有复制完整，请重新复制或导出。未做任何更改。' },
     tooLarge: { title: '文件太大', body: '内容超出了 Snapdue 可导入的范围，备份最大为 2 GB。未做任何更改。' },
-    newerVersion: { title: '请先更新 Snapdue', body: '这份备份由更新版本的应用生成。未做任何更改。' },
+    newerVersion: { title: '请先更新 Snapdue', body: '这份备份由较新版本的应用生成。未做任何更改。' },
     readFailed: { title: '无法打开这个文件', body: '请确认文件已下载，且手机有可用空间。未做任何更改。' },
     importFailed: { title: '无法导入备份', body: '手机空间可能不足，请清理后重试。未做任何更改。' },
     exportFailed: { title: '无法生成备份', body: '手机空间可能不足，请清理后重试。' },

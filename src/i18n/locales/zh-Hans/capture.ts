@@ -46,7 +46,7 @@ export const capture = {
       serverError: '服务器出了点问题，请稍后重试。',
       invalidResult: '部分信息有误。能识别的内容已为你填好。',
       nothingFound: '没有找到日期、计时、取件码或营业时间。请靠近一些再拍，或手动填写。',
-      cancelled: '你在识别完成前停止了。',
+      cancelled: '你已停止识别这张照片。',
     },
   },
   history: {

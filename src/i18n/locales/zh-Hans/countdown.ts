@@ -32,9 +32,9 @@ export const countdown = {
   limit: { title: '最多同时运行 %{limit} 个计时器', body: '请先结束一个，再开始新的。' },
   timeUp: {
     title: '时间到',
-    justNow: '刚刚结束',
-    ago: '%{duration}前结束',
-    at: '%{time} 结束',
+    justNow: '刚刚完成',
+    ago: '%{duration}前完成',
+    at: '%{time} 完成',
     restarted: '已重新开始',
   },
   newType: '新建类型',
