@@ -6,13 +6,14 @@ import { isRegionRead, mergeLines } from './mergeLines';
 import type { TaskRunner } from './ocrTasks';
 import { detectQuarterTurns, isHorizontal, isMostlyVertical } from './orientation';
 import type { RegionReading } from './readRegion';
-import { isReliable, rereadFlippedLines, rereadNumericLines } from './rereadLines';
+import { listUnreliableNumbers, rereadFlippedLines, rereadNumericLines } from './rereadLines';
 import { scanDisplay } from './scanDisplay';
 import { PIXEL_COUNTS, scanImage, turnScan, type Scan } from './scanImage';
 import { scanStamp } from './scanStamp';
 import type { TextPage } from './TextLine';
 
 const MIN_CROSSWISE_ASPECT_RATIO = 3;
+const MAX_TESTED_LINE_COUNT = 8;
 
 /** Starts with the longest lines, so that the processes finish together. */
 function readRegions({ readRegion }: Scan, regions: Region[]): Promise<RegionReading[]> {
@@ -77,13 +78,14 @@ async function readFirstPass(
   // The scan keeps these readings, so readLines adds only the second ones.
   if (!result) return readLines(scan, scan.regions);
 
-  function affectsResult(line: RegionReading): boolean {
-    const otherLines = lines.filter((otherLine) => otherLine !== line);
+  function affectResult(someLines: RegionReading[]): boolean {
+    const otherLines = lines.filter((line) => !someLines.includes(line));
     return !isDeepStrictEqual(result, getSupportedResult(layOutPage(otherLines, scan.image)));
   }
-  return rereadNumericLines(scan.readRegion, lines, {
-    isNeeded: (line) => !isReliable(line) && affectsResult(line),
-  });
+  // Each test is a whole extraction, so the lines are tested together first, and only a few.
+  const testedLines = listUnreliableNumbers(lines).slice(0, MAX_TESTED_LINE_COUNT);
+  const neededLines = affectResult(testedLines) ? testedLines.filter((line) => affectResult([line])) : [];
+  return rereadNumericLines(scan.readRegion, lines, { isNeeded: (line) => neededLines.includes(line) });
 }
 
 /** Yields the text of an image, then the result of each further pass. A pass runs only when it is asked for. */

@@ -17,12 +17,16 @@ const DOT_MATRIX_HEIGHT_SCALE = 1.4;
 const DOT_MATRIX_OPTIONS = { strokeGrowth: { x: 1, y: 1 } };
 const SEGMENT_OPTIONS = { widthScale: 1.4, strokeGrowth: { x: 0, y: 1 } };
 
-export function isReliable({ confidence, digitConfidence }: RegionReading): boolean {
+function isReliable({ confidence, digitConfidence }: RegionReading): boolean {
   return Math.min(confidence, digitConfidence) >= RELIABLE_CONFIDENCE;
 }
 
 export function countCharacters({ text }: RegionReading): number {
   return text.replaceAll(' ', '').length;
+}
+
+function sortTallestFirst(lines: RegionReading[]): RegionReading[] {
+  return lines.toSorted((a, b) => b.region.height - a.region.height);
 }
 
 /** Returns `lines` with the `count` tallest that satisfy `isCandidate` replaced by their `reread` result. */
@@ -32,10 +36,7 @@ function rereadTallest(
   isCandidate: (line: RegionReading) => boolean,
   reread: (line: RegionReading) => Promise<RegionReading>,
 ): Promise<RegionReading[]> {
-  const candidates: RegionReading[] = [];
-  for (const line of lines.toSorted((a, b) => b.region.height - a.region.height)) {
-    if (candidates.length < count && isCandidate(line)) candidates.push(line);
-  }
+  const candidates = sortTallestFirst(lines.filter(isCandidate)).slice(0, count);
   return Promise.all(lines.map((line) => (candidates.includes(line) ? reread(line) : line)));
 }
 
@@ -64,6 +65,11 @@ export function rereadFlippedLines(
 function isDoubtfulNumber({ confidence, digitConfidence, text }: RegionReading): boolean {
   const isDoubtful = confidence < CERTAIN_CONFIDENCE || digitConfidence < LEGIBLE_CONFIDENCE;
   return isDoubtful && text.length <= MAX_NUMERIC_LINE_LENGTH && /\d\D*\d/.test(text);
+}
+
+/** Lists the lines whose digits may be misread, tallest first. */
+export function listUnreliableNumbers(lines: RegionReading[]): RegionReading[] {
+  return sortTallestFirst(lines.filter((line) => isDoubtfulNumber(line) && !isReliable(line)));
 }
 
 function selectMostConfident(line: RegionReading, otherReadings: RegionReading[]): RegionReading {
