@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import type { ImageStyle, StyleProp } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 
-interface PhotoProps {
+interface PhotoProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
   uri: string;
   /** Without a label the photo is decorative. */
   label?: string;
@@ -11,14 +11,15 @@ interface PhotoProps {
 }
 
 /** Decodes at the size of the view, so a list holds only thumbnails. Nothing is copied to a disk cache. */
-export function Photo({ uri, label = '', style }: PhotoProps): ReactElement {
+export function Photo({ uri, label = '', contentFit = 'cover', onLoad, style }: PhotoProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Image
       source={{ uri }}
       recyclingKey={uri}
       cachePolicy="memory"
-      contentFit="cover"
+      contentFit={contentFit}
+      onLoad={onLoad}
       accessibilityLabel={label}
       style={[{ backgroundColor: colors.fill }, style]}
     />

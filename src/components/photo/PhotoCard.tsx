@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../../theme/icons';
@@ -11,6 +11,8 @@ import { Touchable } from '../ui/Touchable';
 import { Photo } from './Photo';
 
 const HEIGHT_TO_WINDOW_RATIO = 0.26;
+// Taller than a camera photo. The middle of a screenshot is often blank, so it is not cropped.
+const MIN_SCREENSHOT_HEIGHT_RATIO = 1.6;
 
 interface PhotoCardProps {
   uri: string;
@@ -23,13 +25,20 @@ export function PhotoCard({ uri, badge, viewerParams }: PhotoCardProps): ReactEl
   const t = useTranslation();
   const styles = useStyles();
   const height = useWindowDimensions().height * HEIGHT_TO_WINDOW_RATIO;
+  const [isScreenshot, setIsScreenshot] = useState(false);
   return (
     <Touchable
       aria-label={t('common.viewPhoto')}
       onPress={() => router.push({ pathname: '/photo', params: viewerParams })}
       style={[styles.card, { height }]}
     >
-      <Photo uri={uri} label={t('common.sourcePhoto')} style={StyleSheet.absoluteFill} />
+      <Photo
+        uri={uri}
+        label={t('common.sourcePhoto')}
+        contentFit={isScreenshot ? 'contain' : 'cover'}
+        onLoad={({ source }) => setIsScreenshot(source.height > MIN_SCREENSHOT_HEIGHT_RATIO * source.width)}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={[styles.badge, styles.labelBadge]}>
         <Icon name={badge.icon} size={15} color="onBadge" />
         <Text variant="captionStrong" color="onBadge">

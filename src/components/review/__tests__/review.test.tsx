@@ -218,3 +218,16 @@ describe('a countdown from a display', () => {
     expect(app.services.photoFiles.files.size).toBe(0);
   });
 });
+
+describe('the source photo', () => {
+  it.each([
+    ['shows a screenshot whole', { width: 720, height: 1600 }, 'contain'],
+    ['fills the card with a camera photo', { width: 1200, height: 1600 }, 'cover'],
+  ])('%s', async (_title, source, expectedFit) => {
+    await review(buildPickupItem('A-4821'));
+
+    fireEvent(screen.getByLabelText('Source photo'), 'load', { nativeEvent: { source } });
+
+    expect(screen.getByLabelText('Source photo')).toHaveProp('contentFit', expectedFit);
+  });
+});
