@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseUtterance } from '../domain/utterance/parseUtterance';
 import { formatTranscript } from '../domain/voice/formatTranscript';
+import { selectTranscript } from '../domain/voice/selectTranscript';
 import type { Stores } from './createStores';
 import { addDraft } from './drafts';
 import { startDictation, type Dictation, type DictationFailure } from './startDictation';
@@ -70,11 +71,16 @@ export function createVoiceStore(stores: Stores, locale: string): StoreApi<Voice
         services.feedback.playHaptic('tap');
         startedAtMs = Date.now();
         set({ step: { name: 'listening' }, text: '', levels: [] });
+        const partialTexts: string[] = [];
         dictation = startDictation(services, {
           onLevel: (level) => set({ levels: [level, ...get().levels].slice(0, LEVEL_HISTORY_LENGTH) }),
-          onPartial: (text) => set({ text: formatTranscript(text) }),
+          onPartial(text) {
+            set({ text: formatTranscript(text) });
+            partialTexts.push(get().text);
+          },
           onAudioEnd: () => set({ step: { name: 'finishing' }, levels: [] }),
-          onFinal: (text) => submitText(formatTranscript(text)),
+          onFinal: (text) =>
+            submitText(selectTranscript(partialTexts, formatTranscript(text), new Date(), locale)),
           onFailure: fail,
         });
       },
