@@ -42,9 +42,5 @@ export async function captureScreen(page: Page, name) {
   await page.emulateMedia({ colorScheme: 'light' });
   await writeContactSheet(name, images);
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
-  // Polled, because axe measures a low contrast on a toast that is fading out.
-  await expect
-    .configure({ soft: true })
-    .poll(() => listSeriousViolations(page), { message: `accessibility of ${name}` })
-    .toEqual([]);
+  expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 }

@@ -55,6 +55,9 @@ test('the forms', async ({ page }) => {
   await press(page, 'Daily', 'radio');
   await press(page, /^Until/);
   await press(page, 'Save');
+  // axe measures a low contrast on a toast that is fading out.
+  await page.getByText('Fix the marked fields to save.').waitFor();
+  await page.getByText('Fix the marked fields to save.').waitFor({ state: 'detached' });
   await captureScreen(page, 'form-reminder-error');
   await press(page, 'Place', 'radio');
   await press(page, 'Close');
