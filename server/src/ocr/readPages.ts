@@ -78,13 +78,15 @@ async function readFirstPass(
   // The scan keeps these readings, so readLines adds only the second ones.
   if (!result) return readLines(scan, scan.regions);
 
-  function affectResult(someLines: RegionReading[]): boolean {
+  function isResultAffectedBy(someLines: RegionReading[]): boolean {
     const otherLines = lines.filter((line) => !someLines.includes(line));
     return !isDeepStrictEqual(result, getSupportedResult(layOutPage(otherLines, scan.image)));
   }
   // Each test is a whole extraction, so the lines are tested together first, and only a few.
   const testedLines = listUnreliableNumbers(lines).slice(0, MAX_TESTED_LINE_COUNT);
-  const neededLines = affectResult(testedLines) ? testedLines.filter((line) => affectResult([line])) : [];
+  const neededLines = isResultAffectedBy(testedLines)
+    ? testedLines.filter((line) => isResultAffectedBy([line]))
+    : [];
   return rereadNumericLines(scan.readRegion, lines, { isNeeded: (line) => neededLines.includes(line) });
 }
 
@@ -113,7 +115,7 @@ export async function* readPages(
     yield stackPages(layOutPage(uprightLines, upright.image), await readHorizontalText(runTask, crosswise));
   }
 
-  // A small detection does not fill the cores, so the last pass's runs beside this one.
+  // A small detection does not fill the cores, so the coarse and display detections run concurrently.
   const [coarse, display] = await Promise.all([
     scanImage(runTask, upright.image, PIXEL_COUNTS.coarse),
     scanDisplay(runTask, upright.image),
